@@ -1,0 +1,3 @@
+export type Unsubscribe = () => void;
+
+export type ById<Value> = Readonly<Record<string, Value>>;
