@@ -1,0 +1,96 @@
+import type { Request } from "firebase-functions/v2/https";
+import { applyNorthOffset } from "@/domain/readings/reading";
+import { MINUTE_MS, SECOND_MS } from "@/domain/time";
+import { countEvent } from "../rateLimit";
+import type { HttpResponse, ServerContext } from "../ServerContext";
+import { IngestError, parseIngestBody } from "./parseIngestBody";
+import {
+  listBucketIds,
+  recordReadings,
+  WIFI_SOURCE_ID,
+} from "./recordReadings";
+import { matchesKeyHash, parseAuthorizationHeader } from "./sensorKeys";
+import { updateSensor } from "./updateSensor";
+
+const REQUEST_LIMIT = { maxCount: 30, windowMs: MINUTE_MS };
+/** Keeps the reply small enough for a microcontroller. */
+const MAX_REPORTED_PROBLEMS = 10;
+
+const createKeyError = () =>
+  new IngestError(
+    401,
+    "Send a current sensor key as: Authorization: Bearer <key>.",
+    { "WWW-Authenticate": "Bearer" },
+  );
+
+async function ingestReadings(context: ServerContext, request: Request) {
+  if (request.method !== "POST")
+    throw new IngestError(405, "Use POST.", { Allow: "POST" });
+  const key = parseAuthorizationHeader(request.headers.authorization);
+  if (!key) throw createKeyError();
+  const now = context.getTime();
+  const { readings, problems } = parseIngestBody(
+    request.rawBody ?? new Uint8Array(),
+    now,
+  );
+
+  await updateSensor(
+    context,
+    key.sensorId,
+    (state) => {
+      const { sensor, monitor } = state;
+      if (!sensor || !matchesKeyHash(key.secret, monitor.keyHash))
+        throw createKeyError();
+      const { window, retryAfterMs } = countEvent(
+        monitor.requests,
+        REQUEST_LIMIT,
+        now,
+      );
+      if (retryAfterMs !== undefined) {
+        throw new IngestError(
+          429,
+          `A sensor may post ${REQUEST_LIMIT.maxCount} times a minute. Send readings in batches.`,
+          { "Retry-After": String(Math.ceil(retryAfterMs / SECOND_MS)) },
+        );
+      }
+      return recordReadings(
+        { ...state, monitor: { ...monitor, requests: window } },
+        {
+          sensor,
+          now,
+          sourceId: WIFI_SOURCE_ID,
+          readings: readings.map((reading) => ({
+            ...applyNorthOffset(reading, sensor.northOffsetDeg),
+            source: "cloud",
+          })),
+        },
+      );
+    },
+    listBucketIds(readings),
+  );
+  return {
+    accepted: readings.length,
+    problems: problems.slice(0, MAX_REPORTED_PROBLEMS),
+  };
+}
+
+export async function handleIngestRequest(
+  context: ServerContext,
+  request: Request,
+  response: HttpResponse,
+): Promise<void> {
+  try {
+    const result = await ingestReadings(context, request);
+    if (result.accepted > 0) response.json(result);
+    else
+      response
+        .status(422)
+        .json({ error: "No reading could be used.", ...result });
+  } catch (error) {
+    if (!(error instanceof IngestError)) throw error;
+    response
+      .status(error.status)
+      .set(error.headers)
+      .json({ error: error.message });
+  }
+}

@@ -1,0 +1,4 @@
+import { bundleFunctions } from "./bundleFunctions";
+import { runCommand } from "./runCommand";
+
+runCommand(() => bundleFunctions("functions/index.ts", "functions/dist"));
