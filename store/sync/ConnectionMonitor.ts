@@ -1,0 +1,108 @@
+import { combineUnsubscribes } from "@/domain/emitter";
+import { logError, logUnlessUnreachable } from "@/domain/errors";
+import { MINUTE_MS, SECOND_MS } from "@/domain/time";
+import { selectIsForeground } from "../device/deviceSlice";
+import type { UserContext } from "../runtime/context";
+import { runEvery } from "../runtime/observe";
+import {
+  connectionChanged,
+  retryRequested,
+  selectConnectionStatus,
+  selectIsDisconnected,
+} from "./connectionSlice";
+
+export const SYNC_INTERVAL_MS = MINUTE_MS;
+const UNREACHABLE_RETRY_INTERVAL_MS = 15 * SECOND_MS;
+
+/** Knows whether the server answers, and reconnects without waiting for Firestore's back-off. */
+export function startConnectionMonitor(context: UserContext) {
+  const { services, serverClock, userDatabase, dispatch, getState, observe } =
+    context;
+  const getStatus = () => selectConnectionStatus(getState());
+  let isListening = false;
+  let isStopped = false;
+  let contactCount = 0;
+
+  function recordContact() {
+    contactCount += 1;
+    if (!isStopped)
+      dispatch(
+        connectionChanged({
+          status: "connected",
+          lastContactAt: serverClock.getTime(),
+        }),
+      );
+  }
+
+  async function pingServer(): Promise<boolean> {
+    const initialContactCount = contactCount;
+    try {
+      await serverClock.verifyOffset();
+    } catch (error) {
+      logUnlessUnreachable(error);
+      const hasHeardNothing = contactCount === initialContactCount;
+      if (hasHeardNothing && !isStopped && getStatus() !== "offline")
+        dispatch(connectionChanged({ status: "unreachable" }));
+      return false;
+    }
+    if (isStopped) return false;
+    recordContact();
+    userDatabase.lastContactAt.write(serverClock.getTime()).catch(logError);
+    return true;
+  }
+
+  async function resetConnection() {
+    await services.records.resetConnection();
+    dispatch(retryRequested());
+  }
+
+  async function reconnect() {
+    if (getStatus() === "offline")
+      dispatch(connectionChanged({ status: "connecting" }));
+    await Promise.all([resetConnection(), pingServer()]);
+  }
+
+  async function checkConnection() {
+    const wasDisconnected = selectIsDisconnected(getState());
+    if ((await pingServer()) && (wasDisconnected || !isListening))
+      await resetConnection();
+  }
+
+  async function retryNow() {
+    dispatch(retryRequested());
+    await checkConnection();
+  }
+
+  void pingServer();
+  return {
+    retryNow,
+    reportListening(isNowListening: boolean) {
+      const wasListening = isListening;
+      isListening = isNowListening;
+      // A snapshot can still be in transit when the phone reports that it is offline.
+      if (getStatus() === "offline") return;
+      if (isListening) recordContact();
+      else if (wasListening) void pingServer();
+    },
+    stop: combineUnsubscribes([
+      () => (isStopped = true),
+      services.network.subscribe((isConnected) => {
+        if (!isConnected) dispatch(connectionChanged({ status: "offline" }));
+        else if (selectIsDisconnected(getState())) reconnect().catch(logError);
+      }),
+      observe(
+        selectIsForeground,
+        (isForeground) => (isForeground ? retryNow() : undefined),
+        { skipInitial: true },
+      ),
+      runEvery(context, SYNC_INTERVAL_MS, () =>
+        getStatus() === "unreachable" ? undefined : checkConnection(),
+      ),
+      runEvery(context, UNREACHABLE_RETRY_INTERVAL_MS, () =>
+        getStatus() === "unreachable" ? checkConnection() : undefined,
+      ),
+    ]),
+  };
+}
+
+export type ConnectionMonitor = ReturnType<typeof startConnectionMonitor>;
