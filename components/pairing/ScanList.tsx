@@ -1,0 +1,53 @@
+import {
+  describeLockedStreaming,
+  SENSOR_PROFILES,
+  type SensorDevice,
+} from "@/domain/bluetooth/profiles/registry";
+import { useSensorScan } from "@/hooks/useSensorScan";
+import { Card } from "../ui/Card";
+import { ErrorMessage } from "../ui/ErrorMessage";
+import { ListRow } from "../ui/ListRow";
+import { Skeleton } from "../ui/Skeleton";
+import { Text } from "../ui/Text";
+import { BluetoothPrompt } from "./BluetoothPrompt";
+import { SignalBars } from "./SignalBars";
+
+export function ScanList({
+  onSelect,
+}: {
+  onSelect: (device: SensorDevice) => void;
+}) {
+  const { results, error, radioState } = useSensorScan();
+  if (radioState !== "ready" && radioState !== "unknown")
+    return <BluetoothPrompt state={radioState} />;
+
+  return (
+    <>
+      <Text variant="caption" color="muted" className="px-1">
+        {results.length === 0
+          ? "Looking for sensors…"
+          : "Tap a sensor to connect"}
+      </Text>
+      <ErrorMessage message={error} />
+      {results.length === 0 && <Skeleton />}
+      {results.map(({ device, rssi }) => {
+        const { label, measures } = SENSOR_PROFILES[device.profileId];
+        return (
+          <Card key={device.peripheralId}>
+            <ListRow
+              icon="bluetooth"
+              title={device.name}
+              subtitle={`${label}. ${measures}. ${describeLockedStreaming(device.transport === "connection")}`}
+              trailing={<SignalBars rssi={rssi} />}
+              onPress={() => onSelect(device)}
+            />
+          </Card>
+        );
+      })}
+      <Text variant="detail" color="muted" className="px-1">
+        Not listed? Switch it on, stand beside it, and disconnect it from any
+        other phone.
+      </Text>
+    </>
+  );
+}
