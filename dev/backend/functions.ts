@@ -1,0 +1,13 @@
+import { createFunctions } from "@/functions/createFunctions";
+import { DEV_DEPENDENCIES } from "./dependencies";
+
+// The emulator has no scheduler, so startDevBackend runs the scheduled jobs.
+export const {
+  api,
+  ingest,
+  publicSensor,
+  onProfileWritten,
+  onReceiptCreated,
+  onAlertCreated,
+  onUserDeleted,
+} = createFunctions(DEV_DEPENDENCIES);
