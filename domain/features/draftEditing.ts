@@ -83,15 +83,12 @@ export function canUndo(draft: DrawingDraft): boolean {
 /** Past the undo stack, it removes the last vertex. */
 export function undoVertex(draft: DrawingDraft): DrawingDraft {
   const vertices = draft.undoStack.at(-1) ?? draft.vertices.slice(0, -1);
-  const restored = {
+  return {
     ...draft,
     vertices,
     selectedIndex: undefined,
     undoStack: draft.undoStack.slice(0, -1),
   };
-  return draft.kind === "marker" && vertices.length > 1
-    ? changeKind(restored, "line")
-    : restored;
 }
 
 export function changeKind(
@@ -99,14 +96,12 @@ export function changeKind(
   kind: FeatureKind,
 ): DrawingDraft {
   const categories = CATEGORIES_BY_KIND[kind];
-  const changed = {
+  return {
     ...draft,
     kind,
+    selectedIndex: undefined,
     category: categories.includes(draft.category)
       ? draft.category
       : categories[0],
   };
-  return kind === "marker"
-    ? replaceVertices(changed, draft.vertices.slice(-1))
-    : changed;
 }
