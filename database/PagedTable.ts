@@ -113,7 +113,8 @@ export class PagedTable<Item extends { id: string }> {
       edited.set(pageIndex, page);
       return page;
     };
-    for (const item of put) {
+    const removedIds = new Set(removeIds);
+    for (const item of put.filter(({ id }) => !removedIds.has(id))) {
       const pageIndex =
         this.pageIndexById.get(item.id) ??
         (this.pageLength === 0 ? ++this.lastPageIndex : this.lastPageIndex);

@@ -83,7 +83,6 @@ export function ThresholdCard({
             isInvalid={invalidLevels.includes(level)}
             keyboardType={getKeyboardType(quantity)}
             readOnly={!isEditable}
-            selectTextOnFocus
             className="flex-1"
           />
         ))}

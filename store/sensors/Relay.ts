@@ -4,7 +4,7 @@ import { combineUnsubscribes } from "@/domain/emitter";
 import { logUnlessUnreachable, RequestRefusedError } from "@/domain/errors";
 import { encodeReadings, type StoredReading } from "@/domain/readings/history";
 import { MINUTE_MS, SECOND_MS } from "@/domain/time";
-import { selectHasDeviceRights } from "../org/orgSelectors";
+
 import type { OrgContext } from "../runtime/context";
 import { runEvery } from "../runtime/observe";
 import {
@@ -13,7 +13,7 @@ import {
 } from "../sync/connectionSlice";
 import { selectIsScopeLoaded } from "../sync/replicaSlice";
 import { MAX_SEGMENT_READINGS, type Backlog } from "./Backlog";
-import { selectSensor } from "./sensorSelectors";
+import { selectRelayableSensorIds, selectSensor } from "./sensorSelectors";
 
 const RELAY_INTERVAL_MS = 30 * SECOND_MS;
 const SAVE_INTERVAL_MS = 10 * SECOND_MS;
@@ -25,15 +25,10 @@ export function startRelay(context: OrgContext, backlog: Backlog) {
   const relayedSensorIds = new Set<string>();
   let isStopped = false;
 
-  function canRelay(sensorId: string): boolean {
-    const state = getState();
-    return (
-      !isStopped &&
-      selectConnectionStatus(state) !== "offline" &&
-      selectHasDeviceRights(state) &&
-      sensorId in state.replica.records.sensors
-    );
-  }
+  const canRelay = (sensorId: string) =>
+    !isStopped &&
+    selectConnectionStatus(getState()) !== "offline" &&
+    selectRelayableSensorIds(getState()).includes(sensorId);
 
   async function relaySensor(sensorId: string): Promise<void> {
     let readingCount = 0;
@@ -100,8 +95,7 @@ export function startRelay(context: OrgContext, backlog: Backlog) {
     stop: combineUnsubscribes([
       () => (isStopped = true),
       observe(selectRetryCount, flush, { skipInitial: true }),
-      // A sensor that was paired without a signal can be relayed once the server knows it.
-      observe((state) => state.replica.records.thresholds, flush),
+      observe(selectRelayableSensorIds, flush),
       runEvery(context, RELAY_INTERVAL_MS, flush),
       runEvery(context, SAVE_INTERVAL_MS, backlog.saveBuffers),
       runEvery(context, COMPACTION_INTERVAL_MS, compactBacklog),

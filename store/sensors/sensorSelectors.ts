@@ -12,7 +12,11 @@ import {
 } from "@/domain/sensors/sensorStatus";
 import type { ById } from "@/domain/types";
 import { selectNow } from "../device/deviceSlice";
-import { selectActiveOrgId, selectMembership } from "../org/orgSelectors";
+import {
+  selectActiveOrgId,
+  selectHasDeviceRights,
+  selectMembership,
+} from "../org/orgSelectors";
 import {
   selectLinks,
   selectLocalReadings,
@@ -111,6 +115,18 @@ export function selectCanManageSensor(
     sensor !== undefined && canManageSensor(selectMembership(state), sensor)
   );
 }
+
+/** Readings wait for their sensor's unsent commands, so that the server judges them by the same thresholds. */
+export const selectRelayableSensorIds = createSelector(
+  [selectOwnSensorIds, selectUnsentCommands, selectHasDeviceRights],
+  (sensorIds, entries, hasDeviceRights) =>
+    sensorIds.filter(
+      (id) =>
+        hasDeviceRights &&
+        !entries.some(({ command }) => command.sensorId === id),
+    ),
+  SHALLOW_EQUAL_RESULT,
+);
 
 /** The pairings that this phone should have a link for. */
 export const selectActivePairings = createSelector(

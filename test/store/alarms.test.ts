@@ -1,0 +1,284 @@
+import { formatAlertBody } from "@/domain/alerts/alertText";
+import { listMemberResponses } from "@/domain/alerts/attention";
+import { createEmitter } from "@/domain/emitter";
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from "@/domain/time";
+import {
+  selectActiveRows,
+  selectPastRows,
+  selectRowReceipts,
+} from "@/store/alerts/alertSelectors";
+import {
+  acknowledgeAlerts,
+  callOffWarning,
+  sendWarning,
+} from "@/store/alerts/alertThunks";
+import { preferencesChanged } from "@/store/device/preferencesSlice";
+import { selectActiveMembers } from "@/store/org/orgSelectors";
+import { createLookout } from "../support/Simulation";
+
+const CALM = { windSpeedMs: 3 };
+const WARNING = { windSpeedMs: 7 };
+const CRITICAL = { windSpeedMs: 10 };
+const EMERGENCY = { windSpeedMs: 15 };
+
+afterEach(() => jest.restoreAllMocks());
+
+describe("on one phone", () => {
+  test("a warning plays once a minute", async () => {
+    const { phone, streamValues } = await createLookout();
+    await streamValues(WARNING, 150 * SECOND_MS);
+    expect(phone.output.sounds).toEqual(["warning", "warning", "warning"]);
+  });
+
+  test("a critical loops, vibrates and notifies", async () => {
+    const { phone, streamValues } = await createLookout();
+    await streamValues({ ...CRITICAL, windDirDeg: 270 });
+    expect(phone.output).toMatchObject({
+      loop: "critical",
+      lastHaptic: "critical",
+    });
+    expect(
+      phone.output.notifications.get(phone.listBannerRows()[0].id).title,
+    ).toBe("Critical: Wind 22 mph from W");
+  });
+
+  test("acknowledging offline silences it, also after a restart", async () => {
+    const { phone, streamValues } = await createLookout();
+    await phone.setLink("down");
+    await streamValues(CRITICAL);
+    await phone.acknowledgeAll();
+    await phone.restart();
+    await streamValues(CRITICAL);
+    await phone.setLink("up");
+    expect(phone.output.sounds).toEqual([]);
+  });
+
+  test("an unacknowledged alarm rings again after a restart", async () => {
+    const { phone, streamValues } = await createLookout();
+    await phone.setLink("down");
+    await streamValues(CRITICAL);
+    await phone.restart();
+    expect(phone.output.loop).toBe("critical");
+  });
+
+  test("a receipt for the warning does not silence the rise to critical", async () => {
+    const { phone, streamValues } = await createLookout();
+    await streamValues(WARNING);
+    const shownRows = phone.listBannerRows();
+    await streamValues(CRITICAL);
+    await phone.dispatch(acknowledgeAlerts(shownRows));
+    expect(phone.output.loop).toBe("critical");
+  });
+
+  test.each([
+    [
+      "critical after 20 min at warning",
+      CRITICAL,
+      WARNING,
+      20 * MINUTE_MS,
+      "critical",
+    ],
+    ["emergency after a short lull", EMERGENCY, CALM, MINUTE_MS, "emergency"],
+  ])(
+    "an acknowledged alert rings again for %s",
+    async (_name, peak, lull, lullMs, expected) => {
+      const { phone, streamValues } = await createLookout();
+      await streamValues(peak);
+      await phone.acknowledgeAll();
+      await streamValues(lull, lullMs);
+      await streamValues(peak);
+      expect(phone.output.loop).toBe(expected);
+    },
+  );
+
+  test("an acknowledged critical that reopens gives one short tone", async () => {
+    const { phone, streamValues } = await createLookout();
+    await streamValues(CRITICAL);
+    await phone.acknowledgeAll();
+    await streamValues(CALM);
+    await streamValues(CRITICAL, 2 * MINUTE_MS);
+    expect(phone.output.sounds).toEqual(["critical", "tone"]);
+  });
+
+  test("an unacknowledged wind shift is still on screen 30 min later, as missed", async () => {
+    const { simulation, phone, streamValues } = await createLookout();
+    await streamValues({ windSpeedMs: 5, windDirDeg: 225 }, 10 * MINUTE_MS);
+    await streamValues({ windSpeedMs: 5, windDirDeg: 45 }, 33 * MINUTE_MS);
+    const [row] = phone.listBannerRows();
+    expect([
+      row.attention,
+      phone.output.loop,
+      formatAlertBody(row, "metric", simulation.now),
+    ]).toEqual([
+      "missed",
+      undefined,
+      expect.stringContaining("Was SW, now NE"),
+    ]);
+  });
+
+  test("600 samples at once raise one alert", async () => {
+    const { simulation, sensor, phone } = await createLookout();
+    for (let index = 0; index < 600; index++) sensor.emitReading(CRITICAL);
+    await simulation.flushPromises();
+    expect([selectActiveRows(phone.state).length, phone.output.sounds]).toEqual(
+      [1, ["critical"]],
+    );
+  });
+
+  test.each([
+    [CRITICAL, []],
+    [EMERGENCY, ["emergency"]],
+  ])("with sound off, %j plays %j", async (values, expected) => {
+    const { phone, streamValues } = await createLookout();
+    phone.dispatch(preferencesChanged({ isAlertSoundOn: false }));
+    await streamValues(values);
+    expect(phone.output.sounds).toEqual(expected);
+  });
+
+  test("a failing storage stops neither the alarm nor its acknowledgement", async () => {
+    jest.spyOn(console, "error").mockImplementation();
+    const { phone, streamValues } = await createLookout();
+    phone.app.storage.isFailing = true;
+    await streamValues(CRITICAL);
+    await expect(phone.acknowledgeAll()).rejects.toThrow(/could not save/);
+    expect(phone.output).toMatchObject({
+      sounds: ["critical"],
+      loop: undefined,
+    });
+  });
+
+  test("alarms still fire after the clock is set back an hour", async () => {
+    const { phone, streamValues } = await createLookout();
+    await phone.setLink("down");
+    phone.clockSkewMs = HOUR_MS;
+    await streamValues(CRITICAL);
+    await phone.acknowledgeAll();
+    await streamValues(CALM);
+    phone.clockSkewMs = 0;
+    await streamValues(CRITICAL, 3 * SECOND_MS);
+    expect(phone.output.loop).toBe("critical");
+  });
+});
+
+describe("across the crew", () => {
+  test("a Bluetooth sensor sounds each phone's alarm once", async () => {
+    const { simulation, phone, streamValues } = await createLookout();
+    const teammate = await simulation.addPhone("ben");
+    await streamValues(WARNING, 45 * SECOND_MS);
+    expect([phone.output.sounds, teammate.output.sounds]).toEqual([
+      ["warning"],
+      ["warning"],
+    ]);
+  });
+
+  test("an alert is only on this phone until the server has it", async () => {
+    const { phone, streamValues } = await createLookout();
+    await phone.setLink("down");
+    await streamValues(CRITICAL);
+    expect(phone.listBannerRows()).toMatchObject([{ isOnlyOnThisPhone: true }]);
+    await phone.setLink("up");
+    expect(phone.listBannerRows()).toMatchObject([
+      { isOnlyOnThisPhone: false },
+    ]);
+  });
+
+  test("an escalation that the server lacks is only on this phone", async () => {
+    const { phone, streamValues } = await createLookout();
+    await streamValues(WARNING);
+    await phone.setLink("down");
+    await streamValues(EMERGENCY);
+    expect(phone.listBannerRows()).toMatchObject([{ isOnlyOnThisPhone: true }]);
+  });
+
+  test("one member's acknowledgement leaves the others ringing, and names them", async () => {
+    const { simulation, phone, streamValues } = await createLookout();
+    const teammate = await simulation.addPhone("ben");
+    await (await simulation.addPhone("cho")).setLink("down");
+    await streamValues(CRITICAL);
+    await phone.acknowledgeAll();
+
+    const [row] = teammate.listBannerRows();
+    const responses = listMemberResponses(
+      row,
+      selectActiveMembers(teammate.state),
+      selectRowReceipts(teammate.state, row),
+    );
+    expect(teammate.output.loop).toBe("critical");
+    expect(
+      responses
+        .filter(({ acknowledgedAt }) => !acknowledgedAt)
+        .map(({ member }) => member.id),
+    ).toEqual(["ben", "cho"]);
+  });
+
+  test("an alert that cleared 6 h ago arrives as missed, without a siren", async () => {
+    const { simulation, streamValues } = await createLookout();
+    const teammate = await simulation.addPhone("ben");
+    await teammate.setLink("down");
+    await streamValues(EMERGENCY);
+    await streamValues(CALM);
+    await simulation.advanceTime(6 * HOUR_MS, undefined, HOUR_MS);
+    await teammate.setLink("up");
+    expect([
+      teammate.listBannerRows().map(({ attention }) => attention),
+      teammate.output.sounds,
+    ]).toEqual([["missed"], []]);
+  });
+
+  test("a push and the listener's copy are one alarm", async () => {
+    const messages = createEmitter();
+    const push = {
+      register: () => () => {},
+      onMessage: messages.subscribe,
+      onTap: createEmitter().subscribe,
+    };
+    const { simulation, streamValues } = await createLookout();
+    const teammate = await simulation.addPhone("ben", [], { push });
+    await teammate.setLink("down");
+    await streamValues(WARNING);
+    messages.emit({ alert: simulation.server.listRecords("alerts")[0] });
+    expect(teammate.output.sounds).toEqual(["warning"]);
+    await teammate.setLink("up");
+    expect(teammate.output.sounds).toEqual(["warning"]);
+  });
+});
+
+describe("crew warnings", () => {
+  async function sendCriticalWarning() {
+    const { simulation, phone } = await createLookout();
+    const teammate = await simulation.addPhone("ben");
+    await phone.dispatch(
+      sendWarning({
+        text: "Outflow expected",
+        level: "critical",
+        durationMs: HOUR_MS,
+      }),
+    );
+    await simulation.flushPromises();
+    return { simulation, phone, teammate };
+  }
+
+  test("a warning rings for the crew and not for its author", async () => {
+    const { phone, teammate } = await sendCriticalWarning();
+    expect([phone.output.loop, teammate.output.loop]).toEqual([
+      undefined,
+      "critical",
+    ]);
+  });
+
+  test("calling it off stops it ringing", async () => {
+    const { simulation, phone, teammate } = await sendCriticalWarning();
+    await phone.dispatch(
+      callOffWarning(selectActiveRows(phone.state)[0].warning),
+    );
+    await simulation.flushPromises();
+    expect(teammate.output.loop).toBeUndefined();
+  });
+
+  test("it expires without a signal", async () => {
+    const { simulation, phone } = await sendCriticalWarning();
+    await phone.setLink("down");
+    await simulation.advanceTime(61 * MINUTE_MS, undefined, MINUTE_MS);
+    expect(selectPastRows(phone.state)[0].events.at(-1).reason).toBe("expired");
+  });
+});
