@@ -85,9 +85,9 @@ service cloud.firestore {
     }
 
     function isFlagWrite(data) {
-      return isAuthorWrite(data, ['featureId', 'kind', 'note'])
+      return isAuthorWrite(data, ['targetId', 'kind', 'note'])
         && (data.deleted
-          || (isText(data.featureId, 1, 200) && isText(data.note, 0, 500)
+          || (isText(data.targetId, 1, 200) && isText(data.note, 0, 500)
             && (data.kind in ['unsafe', 'outdated']
               || (data.kind == 'withdrawn'
                 && getMembership().role == 'admin'))));

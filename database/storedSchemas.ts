@@ -9,7 +9,7 @@ import {
 } from "@/domain/fieldReadings/readingDraft";
 import { readingBlockSchema } from "@/domain/readings/history";
 import { latestValuesSchema } from "@/domain/readings/latestValues";
-import { idSchema } from "@/domain/schemas";
+import { idSchema, timestampSchema } from "@/domain/schemas";
 import { sensorSchema } from "@/domain/sensors/sensor";
 
 // The shapes that exist only on the phone. Shared records have theirs in domain/.
@@ -36,7 +36,12 @@ export const localAlertSchema = alertSchema.extend({
 /** What the phone's monitor needs to resume a sensor after a restart. */
 export const monitoredSensorSchema = sensorSchema
   .pick({ id: true, orgId: true, name: true })
-  .extend({ evaluator: evaluatorStateSchema, latest: latestValuesSchema });
+  .extend({
+    evaluator: evaluatorStateSchema,
+    latest: latestValuesSchema,
+    /** The time of the last valid weather value, which `latest` loses when a field turns unknown. */
+    lastSeenAt: timestampSchema,
+  });
 export type MonitoredSensor = z.infer<typeof monitoredSensorSchema>;
 
 /** Bluetooth readings that wait to be relayed. */

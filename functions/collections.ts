@@ -21,7 +21,10 @@ export interface SensorMonitor {
   requests?: RateWindow;
   /** The one feed that is being evaluated. */
   source?: { id: string; lastTs: number };
-  disconnect?: { userId: string; ts: number };
+  /** By user id: when that member's phone last disconnected on purpose. */
+  disconnectedAt?: Record<string, number>;
+  /** The time of the newest reading that came over Wi-Fi. */
+  wifiSeenAt?: number;
   silenceDueAt?: number;
 }
 
@@ -61,6 +64,7 @@ export function createCollections(firestore: Firestore) {
     thresholds: openShared("thresholds"),
     alerts: openShared("alerts"),
     receipts: openShared("receipts"),
+    warnings: openShared("warnings"),
     overlays: openShared("overlays"),
     openReadings: (sensorId: string) => openShared("readings", sensorId),
     openTiles: (layer: string) => openShared("tiles", layer),

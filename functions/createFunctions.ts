@@ -1,5 +1,5 @@
 import { once } from "es-toolkit";
-import { auth } from "firebase-functions/v1";
+import { runWith } from "firebase-functions/v1";
 import {
   onDocumentCreated,
   onDocumentWritten,
@@ -19,6 +19,7 @@ import { handlePublicRequest } from "./publicPage/handlePublicRequest";
 import { checkSilence } from "./sensors/checkSilence";
 import { handleIngestRequest } from "./sensors/handleIngestRequest";
 import type { ServerDependencies } from "./ServerContext";
+import { pushWarning } from "./alerts/pushAlerts";
 
 export function createFunctions(dependencies: ServerDependencies) {
   const getContext = once(() => createServerContext(dependencies));
@@ -59,8 +60,12 @@ export function createFunctions(dependencies: ServerDependencies) {
     onAlertCreated: onDocumentCreated("alerts/{id}", ({ params }) =>
       recordFirstReceipt(getContext(), params.id),
     ),
-    onUserDeleted: auth
-      .user()
+    onWarningCreated: onDocumentCreated("warnings/{id}", ({ params }) =>
+      pushWarning(getContext(), params.id),
+    ),
+    // Retried, because nobody is left to repeat a sole member's deletion.
+    onUserDeleted: runWith({ timeoutSeconds: 540, failurePolicy: true })
+      .auth.user()
       .onDelete(({ uid }) => removeDeletedUser(getContext(), uid)),
   };
 }

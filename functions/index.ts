@@ -16,6 +16,7 @@ export const {
   onProfileWritten,
   onReceiptCreated,
   onAlertCreated,
+  onWarningCreated,
   onUserDeleted,
 } = createFunctions({
   getBaseUrl: () =>

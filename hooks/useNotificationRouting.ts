@@ -26,8 +26,8 @@ export function useNotificationRouting(): void {
   );
   useEffect(
     () =>
-      push?.onTap(({ alert }) =>
-        navigation.navigate("AlertDetail", { alertId: alert.id }),
+      push?.onTap(({ record }) =>
+        navigation.navigate("AlertDetail", { alertId: record.id }),
       ),
     [push, navigation],
   );

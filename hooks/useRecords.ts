@@ -52,8 +52,8 @@ export function useFlags(featureId: string) {
       useAppSelector((state) => selectFlagsByFeature(state)[featureId]) ?? [],
     leadingKind: useAppSelector((state) => selectFlagKinds(state)[featureId]),
     canWithdraw: useAppSelector(selectIsAdmin),
-    addFlag: (flag: Omit<ContentOf<Flag>, "featureId">) =>
-      dispatch(saveRecords("flags", [{ content: { ...flag, featureId } }])),
+    addFlag: (flag: ContentOf<Flag>) =>
+      dispatch(saveRecords("flags", [{ content: flag }])),
   };
 }
 

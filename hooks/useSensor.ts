@@ -25,7 +25,7 @@ import {
   selectThresholds,
   selectWindShiftDeg,
 } from "@/store/sensors/sensorSelectors";
-import { queueSensorCommand } from "@/store/sensors/sensorThunks";
+import { editSensor } from "@/store/sensors/sensorThunks";
 import { selectUserId } from "@/store/session/sessionSlice";
 import { useAppDispatch, useAppSelector } from "./useAppStore";
 
@@ -66,7 +66,7 @@ export function useSensorManagement(sensorId: string) {
       (state) => selectOrg(state)?.publicLinks[sensorId],
     ),
     updateSensor: (changes: SensorChanges) =>
-      dispatch(queueSensorCommand({ type: "update", sensorId, changes })),
+      dispatch(editSensor(sensorId, changes)),
     packUpSensor: () => dispatch(releaseSensor(sensorId, "packUp")),
     removeSensor: () => dispatch(releaseSensor(sensorId, "remove")),
   };

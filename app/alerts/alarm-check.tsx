@@ -93,7 +93,8 @@ export function AlarmCheckScreen({ navigation }: ScreenProps<"AlarmCheck">) {
             />
           ))}
           <Text variant="detail" color="muted">
-            Too quiet? On screen, alarms use the media volume.
+            Too quiet? Turn up both the media volume and the alarm or ringer
+            volume.
           </Text>
         </Section>
         <Section title="This phone">

@@ -20,6 +20,8 @@ export function Screen({
       {isFocused && <NavigatingAlertBanner />}
       <View className="flex-1 overflow-hidden">
         <View
+          // Otherwise Fabric flattens this view until a sheet opens, which detaches the map.
+          collapsable={false}
           accessibilityElementsHidden={sheet !== undefined}
           importantForAccessibility={sheet ? "no-hide-descendants" : "auto"}
           className="flex-1"

@@ -28,7 +28,7 @@ export function MemberSheet({
     confirm({
       title: `Remove ${member.displayName}?`,
       message:
-        "They lose the map and its alarms at once. Their drawings and readings stay.",
+        "They lose the map and its alarms at once. Their drawings and readings stay. If they were given a sensor's key, replace it from that sensor's menu.",
       confirmLabel: "Remove member",
       onConfirm: () => api.call("removeMember", { userId }),
     });

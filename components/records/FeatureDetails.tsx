@@ -23,12 +23,21 @@ import { Text } from "../ui/Text";
 import { FlagPill } from "./FlagPill";
 import { FlagSheet } from "./FlagSheet";
 import { RecordActions } from "./RecordActions";
+import { useConfirm } from "../ui/ConfirmSheet";
 
 function FlagDetails({ flag }: { flag: Flag }) {
-  const { authorName, isOwn, syncState, deleteRecord } = useRecordDetails(
-    "flags",
-    flag,
-  );
+  const { authorName, isOwn, isFromPartner, syncState, deleteRecord } =
+    useRecordDetails("flags", flag);
+  const { canWithdraw, addFlag } = useFlags(flag.targetId);
+  const confirm = useConfirm();
+  const confirmWithdrawal = () =>
+    confirm({
+      title: `Withdraw ${authorName}'s flag?`,
+      message: "It leaves everyone's map. Check the ground first.",
+      confirmLabel: "Withdraw flag",
+      onConfirm: () =>
+        addFlag({ kind: "withdrawn", note: "", targetId: flag.id }),
+    });
   const remove = useAction(deleteRecord, { showsErrorAsToast: true });
   return (
     <View className="gap-1.5 rounded-field bg-page p-3">
@@ -42,6 +51,13 @@ function FlagDetails({ flag }: { flag: Flag }) {
       {flag.note !== "" && <Text variant="detail">{flag.note}</Text>}
       {isOwn && (
         <Button label="Remove my flag" variant="text" onPress={remove.run} />
+      )}
+      {!isOwn && !isFromPartner && canWithdraw && (
+        <Button
+          label="Withdraw this flag"
+          variant="text"
+          onPress={confirmWithdrawal}
+        />
       )}
     </View>
   );
@@ -93,11 +109,11 @@ export function FeatureDetails({
           onDelete={deleteRecord}
         />
       )}
-      {!isOwn && !isFromPartner && (
+      {!isFromPartner && (
         <Button
           label="Flag"
           icon="flag-outline"
-          variant="secondary"
+          variant={isOwn ? "text" : "secondary"}
           onPress={() => openSheet(<FlagSheet featureId={feature.id} />)}
         />
       )}

@@ -18,7 +18,7 @@ export function FlagSheet({ featureId }: { featureId: string }) {
   const { control, submit, isBusy, error } = useSchemaForm(
     flagFormSchema,
     { kind: "unsafe", note: "" },
-    (flag) => addFlag(flag).then(closeSheet),
+    (flag) => addFlag({ ...flag, targetId: featureId }).then(closeSheet),
   );
   const kinds: FlagKind[] = canWithdraw
     ? ["unsafe", "outdated", "withdrawn"]

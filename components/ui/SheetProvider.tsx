@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import {
   useEffect,
   useMemo,
@@ -24,8 +25,9 @@ export function SheetProvider({ children }: PropsWithChildren) {
     return { openSheet: showSheet, closeSheet: () => showSheet() };
   }, []);
 
+  const isFocused = useIsFocused();
   useEffect(() => {
-    if (!sheet || Platform.OS !== "android") return undefined;
+    if (!sheet || !isFocused || Platform.OS !== "android") return undefined;
     const subscription = BackHandler.addEventListener(
       "hardwareBackPress",
       () => {
@@ -34,7 +36,7 @@ export function SheetProvider({ children }: PropsWithChildren) {
       },
     );
     return () => subscription.remove();
-  }, [sheet, controls]);
+  }, [sheet, isFocused, controls]);
 
   return (
     <SheetContext value={controls}>

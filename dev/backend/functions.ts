@@ -9,5 +9,6 @@ export const {
   onProfileWritten,
   onReceiptCreated,
   onAlertCreated,
+  onWarningCreated,
   onUserDeleted,
 } = createFunctions(DEV_DEPENDENCIES);

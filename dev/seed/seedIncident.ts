@@ -217,6 +217,11 @@ export async function seedIncident(context: ServerContext) {
       relayAgeMs === undefined ? undefined : installer,
     );
     if (relayAgeMs === undefined) wifiSensors.push({ token, site });
+    if (installer === "owner")
+      await actions.callAs(installer, "setSensorPublic", {
+        sensorId,
+        isPublic: true,
+      });
   }
   await seedReceipts(context, actions);
   return wifiSensors;

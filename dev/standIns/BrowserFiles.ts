@@ -1,3 +1,4 @@
+import { noop } from "es-toolkit";
 import { getDocumentAsync } from "expo-document-picker";
 import Toast from "react-native-toast-message";
 import type { Files } from "@/services/files/Files";
@@ -21,6 +22,7 @@ export const browserFiles: Files = {
     }).click();
     return Promise.resolve();
   },
+  removeCachedFiles: noop,
   async shareText(text) {
     await navigator.clipboard.writeText(text);
     Toast.show({ type: "success", text1: "Copied to the clipboard" });

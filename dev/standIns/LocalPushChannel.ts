@@ -16,7 +16,7 @@ export function createLocalPushChannel(): PushChannel {
     messages.emit(message);
     showInTray(
       {
-        id: `push-${message.alert.id}`,
+        id: `push-${message.record.id}`,
         title: message.title,
         body: `Push · ${message.body}`,
       },

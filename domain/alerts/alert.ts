@@ -94,6 +94,24 @@ function applyEvent(
   };
 }
 
+export function shiftAlertTimes<Shifted extends Alert>(
+  alert: Shifted,
+  offsetMs: number,
+): Shifted {
+  const clearedAt =
+    alert.clearedAt === undefined ? undefined : alert.clearedAt + offsetMs;
+  return {
+    ...alert,
+    startedAt: alert.startedAt + offsetMs,
+    clearedAt,
+    activeUntil: clearedAt ?? OPEN_ENDED,
+    events: alert.events.map((event) => ({
+      ...event,
+      ts: event.ts + offsetMs,
+    })),
+  };
+}
+
 /** Returns the alerts that `events` create or change. */
 export function applyAlertEvents(
   alerts: ById<Alert>,

@@ -11,7 +11,7 @@ import { getExpiresAt, type CrewWarning } from "./crewWarning";
 import { getLevelRank } from "./levels";
 import { getSubjectKey } from "./receipt";
 
-const SAME_ALARM_WINDOW_MS = 5 * MINUTE_MS;
+export const SAME_ALARM_WINDOW_MS = 5 * MINUTE_MS;
 
 /** An alert that this phone raised, as opposed to the server. */
 export type LocalAlert = Alert & { isLocal: true };

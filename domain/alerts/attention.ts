@@ -3,7 +3,7 @@ import type { Membership } from "../orgs/org";
 import type { ContentOf } from "../sync/ownedRecord";
 import { ALERT_RETENTION_MS } from "./alert";
 import { isRaisingEvent, type TimelineEvent } from "./alertEvent";
-import type { AlertRow } from "./alertRow";
+import { SAME_ALARM_WINDOW_MS, type AlertRow } from "./alertRow";
 import { findHighestLevel, getLevelRank } from "./levels";
 import { ALERT_MEMORY_MS } from "./metricEvaluator";
 import { coversEvent, type Receipt } from "./receipt";
@@ -130,10 +130,15 @@ export function listMemberResponses(
   members: readonly Membership[],
   receipts: readonly Receipt[] = [],
 ): MemberResponse[] {
-  const alarm =
-    row.events.findLast((event) => event.sound === "alarm") ?? row.lastRaise;
+  const alarms = row.events.filter((event) => event.sound === "alarm");
+  const alarm = alarms.at(-1) ?? row.lastRaise;
+  // A member's own phone can raise its copy of the alarm first, and the receipt then has that time.
+  const toleranceMs = Math.min(
+    SAME_ALARM_WINDOW_MS,
+    (alarm.ts - (alarms.at(-2)?.ts ?? -Infinity)) / 2,
+  );
   const covering = receipts.filter((receipt) =>
-    acknowledgesEvent(receipt, alarm),
+    acknowledgesEvent(receipt, { ...alarm, ts: alarm.ts - toleranceMs }),
   );
   return members
     .filter(

@@ -24,12 +24,14 @@ function closeMetrics(
     const alert = getOpenAlert(state.metrics[metric]);
     const last = state.metrics[metric]?.last;
     if (!alert || !last) continue;
-    // Held levels are forgotten, so the next crossing opens a new alert with a full alarm.
-    nextMetrics[metric] = { ...INITIAL_METRIC_STATE, last };
+    const ts = Math.max(now, last.ts);
+    // Held levels are forgotten, so the next crossing opens a new alert with a full
+    // alarm. Readings from before `ts` that are still in transit only fill the history.
+    nextMetrics[metric] = { ...INITIAL_METRIC_STATE, last: { ...last, ts } };
     events.push({
       ...alert,
       metric,
-      ts: Math.max(now, last.ts),
+      ts,
       value: last.value,
       event: "closed",
       sound: "none",

@@ -30,7 +30,7 @@ export const evaluatorStateSchema = z.object({
   windShift: windShiftStateSchema,
   /** The newest shift in degrees; undefined while detection warms up. */
   shiftDeg: z.number().optional(),
-  siteKey: z.string().optional(),
+  siteChangedAt: z.number().optional(),
   silence: z
     .object({ startedAt: z.number(), lastSeenAt: z.number() })
     .optional(),
@@ -45,8 +45,8 @@ export const INITIAL_EVALUATOR_STATE: EvaluatorState = {
 export interface EvaluatorConfig {
   thresholds: Partial<Thresholds>;
   calmFloorMs: number;
-  /** Identifies the sensor's position and orientation. A new key restarts shift detection. */
-  siteKey?: string;
+  /** Shift detection restarts with the first reading after this time. */
+  siteChangedAt?: number;
 }
 
 export interface Evaluation {
@@ -77,16 +77,18 @@ export function evaluateReading(
   reading: Reading,
   config: EvaluatorConfig,
 ): Evaluation {
-  const { siteKey } = config;
-  const state =
-    previous.siteKey === siteKey
-      ? previous
-      : {
-          ...previous,
-          siteKey,
-          windShift: INITIAL_WIND_SHIFT_STATE,
-          shiftDeg: undefined,
-        };
+  const { siteChangedAt } = config;
+  const isSameSite =
+    previous.siteChangedAt === siteChangedAt ||
+    reading.ts <= (siteChangedAt ?? 0);
+  const state = isSameSite
+    ? previous
+    : {
+        ...previous,
+        siteChangedAt,
+        windShift: INITIAL_WIND_SHIFT_STATE,
+        shiftDeg: undefined,
+      };
   const { state: windShift, shift } = updateWindShift(
     state.windShift,
     reading,

@@ -20,7 +20,8 @@ export const flagFormSchema = z.object({
 /** A member's own statement about a drawing that only its author can edit. */
 export const flagSchema = ownedRecordSchema.extend({
   ...flagFormSchema.shape,
-  featureId: idSchema,
+  /** The id of a drawing, or of another flag that this one withdraws. */
+  targetId: idSchema,
 });
 export type Flag = z.infer<typeof flagSchema>;
 

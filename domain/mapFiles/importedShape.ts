@@ -23,12 +23,14 @@ import { COORDINATE_DECIMALS } from "../geo/position";
 import { MAX_NOTE_LENGTH } from "../schemas";
 import { formatCount, truncateText } from "../text";
 import type { SourceItem } from "./sourceItem";
+import type { FlagKind } from "../features/flag";
 
 const COORDINATE_SCALE = 10 ** COORDINATE_DECIMALS;
 
-/** `category` is set only for a shape that Flankvane exported. */
+/** `category` and `flag` are set only for a shape that Flankvane exported. */
 export type ImportedShape = Omit<FeatureContent, "category"> & {
   category?: FeatureCategory;
+  flag?: FlagKind;
   positionCount: number;
 };
 
@@ -43,6 +45,7 @@ const exportedPropertiesSchema = z.object({
   // KML stores every value as text.
   isPlanned: z.union([z.boolean(), z.stringbool()]).catch(false),
   note: z.string().catch(""),
+  flag: z.enum(["unsafe", "outdated"]).optional().catch(undefined),
 });
 
 function normalizePosition([lon = NaN, lat = NaN]: Position): Position {
@@ -134,6 +137,7 @@ function buildShape(
   return {
     kind,
     category,
+    flag: exported?.flag,
     isPlanned:
       category !== undefined &&
       canBePlanned(category) &&

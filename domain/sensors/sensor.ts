@@ -36,6 +36,8 @@ export const sensorSchema = z.object({
   shiftDeg: z.number().optional(),
   /** The member whose phone sent the newest reading. Absent when it came over Wi-Fi. */
   relayedBy: idSchema.optional(),
+  /** When its pin or its north offset last changed. */
+  siteChangedAt: timestampSchema.optional(),
   packedUpAt: timestampSchema.optional(),
   updatedAt: timestampSchema,
 });
@@ -64,6 +66,6 @@ export function getEvaluatorConfig(
   return {
     thresholds: thresholds?.metrics ?? DEFAULT_THRESHOLDS,
     calmFloorMs: sensor.calmFloorMs,
-    siteKey: `${sensor.lat},${sensor.lon},${sensor.northOffsetDeg}`,
+    siteChangedAt: sensor.siteChangedAt,
   };
 }

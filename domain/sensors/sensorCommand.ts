@@ -29,6 +29,8 @@ const sensorChangesSchema = sensorSchema
   .partial();
 export type SensorChanges = z.infer<typeof sensorChangesSchema>;
 
+const SITE_FIELDS = ["lat", "lon", "northOffsetDeg"] as const;
+
 const baseSchema = z.object({ sensorId: idSchema });
 
 /** Every command is idempotent, so the outbox can repeat one whose answer was lost. */
@@ -37,6 +39,7 @@ export const sensorCommandSchema = z.discriminatedUnion("type", [
   baseSchema.extend({
     type: z.literal("update"),
     changes: sensorChangesSchema,
+    ts: timestampSchema,
   }),
   baseSchema.extend({
     type: z.literal("setThresholds"),
@@ -53,7 +56,7 @@ export interface SensorDocuments {
   thresholds?: SensorThresholds;
 }
 
-interface CommandContext {
+export interface CommandContext {
   userId: string;
   orgId: string;
   now: number;
@@ -103,11 +106,12 @@ export function applySensorCommand(
     case "pair":
     case "disconnect":
       return documents;
-    case "update":
-      return {
-        thresholds,
-        sensor: { ...sensor, ...command.changes, updatedAt },
-      };
+    case "update": {
+      const changed = { ...sensor, ...command.changes, updatedAt };
+      if (SITE_FIELDS.some((field) => changed[field] !== sensor[field]))
+        changed.siteChangedAt = command.ts;
+      return { thresholds, sensor: changed };
+    }
     case "packUp":
       return {
         thresholds,

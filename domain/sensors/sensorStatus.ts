@@ -16,6 +16,8 @@ import type { Sensor } from "./sensor";
 
 export const STALE_AFTER_MS = 5 * MINUTE_MS;
 export const OFFLINE_AFTER_MS = 30 * MINUTE_MS;
+/** The most by which two sources' timestamps for one sample differ. */
+export const SAME_SAMPLE_TOLERANCE_MS = 5 * SECOND_MS;
 const MIN_LIVE_TIMEOUT_MS = 30 * SECOND_MS;
 
 export type SensorStatus = "live" | "cloud" | "stale" | "offline" | "packedUp";

@@ -14,6 +14,8 @@ const entryFields = {
   /** What it is, in words for the sync screen. */
   label: z.string(),
   savedAt: timestampSchema,
+  /** The clock offset that stamped it, if the server had not confirmed that offset. */
+  unverifiedOffsetMs: z.number().optional(),
   /** Why the server refused it. It then waits for Retry or Discard. */
   refusal: z.string().optional(),
 };
@@ -29,8 +31,6 @@ function createRecordEntrySchema<Name extends OwnedCollection>(
     record: z.union([COLLECTION_SCHEMAS[collection], tombstoneSchema]),
     /** The last version that the server acknowledged, or 0. */
     baseUpdatedAt: timestampSchema,
-    /** The clock offset that stamped it, if the server had not confirmed that offset. */
-    unverifiedOffsetMs: z.number().optional(),
   });
 }
 

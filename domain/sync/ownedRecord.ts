@@ -7,7 +7,7 @@ const versionFields = {
   createdBy: idSchema,
   /** Random for each user and phone. Tells a phone's own writes from those of the author's other phones. */
   writerId: idSchema,
-  /** Counts the record's saves, so that it orders one phone's versions without a clock. */
+  /** Identifies one save by `writerId`. Unlike `updatedAt`, a clock correction leaves it unchanged. */
   revision: z.int().min(1),
   /** Server-corrected edit time; the last writer wins. */
   updatedAt: timestampSchema,

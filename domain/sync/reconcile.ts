@@ -17,9 +17,9 @@ export function compareWithServer(
 ): EntryOutcome {
   if (serverRecord.deleted) return record.deleted ? "acknowledged" : "deleted";
   if (record.deleted) return "sendable";
-  // One phone's versions are made in order, whatever its clock did in between.
+  // An entry is its phone's newest version, whatever that phone's clock did in between.
   if (serverRecord.writerId === record.writerId)
-    return serverRecord.revision >= record.revision
+    return serverRecord.revision === record.revision
       ? "acknowledged"
       : "sendable";
   return serverRecord.updatedAt > record.updatedAt ? "superseded" : "sendable";

@@ -5,7 +5,7 @@ import type { OwnedCollection, Records } from "./collections";
 
 export function formatRecordLabel(record: Records[OwnedCollection]): string {
   if ("geometry" in record) return formatFeatureTitle(record);
-  if ("featureId" in record) return `Flag: ${FLAG_LABELS[record.kind]}`;
+  if ("targetId" in record) return `Flag: ${FLAG_LABELS[record.kind]}`;
   if ("text" in record) return `Warning: ${record.text}`;
   return "alarmTs" in record
     ? "Acknowledgement"

@@ -78,11 +78,9 @@ export function copyDisplayName(
     const membership = await transaction.get(
       collections.memberships.doc(userId),
     );
-    if (
-      displayName &&
-      membership.exists &&
-      membership.data()?.displayName !== displayName
-    )
+    const { status = "removed", displayName: storedName } =
+      membership.data() ?? {};
+    if (displayName && status !== "removed" && storedName !== displayName)
       transaction.update(membership.ref, { displayName });
   });
 }

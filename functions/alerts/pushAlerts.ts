@@ -1,52 +1,88 @@
-import { withTimeout } from "es-toolkit";
-import * as logger from "firebase-functions/logger";
 import { trimEvents, type Alert } from "@/domain/alerts/alert";
-import { buildAlertRow } from "@/domain/alerts/alertRow";
+import {
+  type AlertRow,
+  buildAlertRow,
+  buildWarningRow,
+} from "@/domain/alerts/alertRow";
 import { formatNotificationTitle } from "@/domain/alerts/alertText";
+import { getRowPhase } from "@/domain/alerts/attention";
+import { crewWarningSchema, getExpiresAt } from "@/domain/alerts/crewWarning";
+import type { PushPayload } from "@/domain/api/pushMessage";
 import { SECOND_MS } from "@/domain/time";
-import type { PushSender, ServerContext } from "../ServerContext";
+import type { ServerContext } from "../ServerContext";
+import { withTimeout } from "es-toolkit";
+import { logger } from "firebase-functions";
 
 const PUSH_TIMEOUT_MS = 3 * SECOND_MS;
 const PUSHED_EVENT_COUNT = 4;
 
+const logPushFailure = (error: unknown) =>
+  logger.warn("Push delivery failed", error);
+
+/** Never rejects: the stored record reaches open apps without a push. */
 async function pushToMembers(
-  { collections }: ServerContext,
-  push: PushSender,
-  alert: Alert,
+  { collections, push, getTime }: ServerContext,
+  row: AlertRow,
+  payload: PushPayload,
 ): Promise<void> {
-  const row = buildAlertRow(alert);
-  const members = await collections.memberships
-    .where("orgId", "==", alert.orgId)
-    .where("status", "==", "active")
-    .get();
-  const deliveries = members.docs.map(async ({ id: userId }) => {
+  // An alarm that has ended, such as one from a relayed backlog, waits in the app as "missed".
+  if (!push || getRowPhase(row, 0, getTime()) !== "current") return;
+
+  const pushToMember = async (userId: string) => {
     const units =
       (await collections.users.doc(userId).get()).data()?.units ?? "imperial";
     await push.send(userId, {
+      ...payload,
       title: formatNotificationTitle(row, row.lastRaise, units),
-      body: alert.sensorName,
-      alert: { ...alert, events: trimEvents(alert.events, PUSHED_EVENT_COUNT) },
+      body: row.sourceName,
     });
-  });
-  await Promise.all(
-    deliveries.map((delivery) =>
-      delivery.catch((error: unknown) =>
-        logger.warn("Push delivery failed", error),
-      ),
-    ),
-  );
+  };
+
+  async function pushToAll() {
+    const members = await collections.memberships
+      .where("orgId", "==", payload.record.orgId)
+      .where("status", "==", "active")
+      .get();
+    const recipients = members.docs.filter(
+      ({ id }) => id !== row.warning?.createdBy,
+    );
+    await Promise.all(
+      recipients.map(({ id }) => pushToMember(id).catch(logPushFailure)),
+    );
+  }
+
+  await withTimeout(pushToAll, PUSH_TIMEOUT_MS).catch(logPushFailure);
 }
 
-/** Runs after the commit and never rejects: the stored alert reaches open apps without it. */
-export async function pushAlerts(
+export function pushAlert(context: ServerContext, alert: Alert): Promise<void> {
+  return pushToMembers(context, buildAlertRow(alert), {
+    collection: "alerts",
+    record: { ...alert, events: trimEvents(alert.events, PUSHED_EVENT_COUNT) },
+  });
+}
+
+export async function pushWarning(
   context: ServerContext,
-  alerts: Alert[],
+  warningId: string,
 ): Promise<void> {
-  const { push } = context;
-  if (!push || alerts.length === 0) return;
-  await withTimeout(
-    () =>
-      Promise.all(alerts.map((alert) => pushToMembers(context, push, alert))),
-    PUSH_TIMEOUT_MS,
-  ).catch((error: unknown) => logger.warn("Push did not finish", error));
+  const { collections, push, getTime } = context;
+  if (!push) return;
+  // A client wrote the document, and it may already be a tombstone.
+  const warning = crewWarningSchema
+    .omit({ syncedAt: true })
+    .safeParse((await collections.warnings.doc(warningId).get()).data()).data;
+  if (!warning) return;
+  const author = (
+    await collections.memberships.doc(warning.createdBy).get()
+  ).data();
+  const row = buildWarningRow(
+    warning,
+    author?.displayName ?? "",
+    getExpiresAt(warning) <= getTime(),
+    false,
+  );
+  await pushToMembers(context, row, {
+    collection: "warnings",
+    record: warning,
+  });
 }

@@ -16,6 +16,9 @@ const REQUEST_LIMIT = { maxCount: 30, windowMs: MINUTE_MS };
 /** Keeps the reply small enough for a microcontroller. */
 const MAX_REPORTED_PROBLEMS = 10;
 
+/** Each hour's history is rewritten whole, and a commit holds at most 10 MiB. */
+const MAX_BATCH_HOURS = 100;
+
 const createKeyError = () =>
   new IngestError(
     401,
@@ -33,6 +36,21 @@ async function ingestReadings(context: ServerContext, request: Request) {
     request.rawBody ?? new Uint8Array(),
     now,
   );
+
+  const bucketIds = listBucketIds(readings);
+  if (bucketIds.length > MAX_BATCH_HOURS)
+    throw new IngestError(
+      413,
+      `The batch has readings from ${bucketIds.length} different hours. The limit is ${MAX_BATCH_HOURS}.`,
+    );
+  // The transaction reads the key together with every bucket, which a wrong key must not cost.
+  if (bucketIds.length > 2) {
+    const monitor = await context.collections.sensorMonitors
+      .doc(key.sensorId)
+      .get();
+    if (!matchesKeyHash(key.secret, monitor.data()?.keyHash))
+      throw createKeyError();
+  }
 
   await updateSensor(
     context,
@@ -66,7 +84,7 @@ async function ingestReadings(context: ServerContext, request: Request) {
         },
       );
     },
-    listBucketIds(readings),
+    bucketIds,
   );
   return {
     accepted: readings.length,

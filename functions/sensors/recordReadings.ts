@@ -3,6 +3,7 @@ import {
   chainEvaluation,
   evaluateReadings,
   listPinnedReadings,
+  type EvaluatorConfig,
 } from "@/domain/alerts/evaluator";
 import { endSilence } from "@/domain/alerts/silence";
 import {
@@ -17,11 +18,14 @@ import {
 import { hasWeatherValue } from "@/domain/readings/reading";
 import { mergeByTimestamp, thinReadings } from "@/domain/readings/thinning";
 import { getEvaluatorConfig, type Sensor } from "@/domain/sensors/sensor";
-import { getStatusByAge } from "@/domain/sensors/sensorStatus";
+import {
+  getStatusByAge,
+  SAME_SAMPLE_TOLERANCE_MS,
+} from "@/domain/sensors/sensorStatus";
 import { getNextVersion } from "@/domain/sync/versions";
 import { DAY_MS, floorToInterval, HOUR_MS, SECOND_MS } from "@/domain/time";
-import type { SensorMonitor } from "../collections";
-import type { SensorState } from "./updateSensor";
+import type { SensorState } from "./sensorState";
+import { isRaisingEvent } from "@/domain/alerts/alertEvent";
 
 export const WIFI_SOURCE_ID = "wifi";
 
@@ -32,6 +36,9 @@ const MAX_FUTURE_MS = 30 * SECOND_MS;
 /** A little over two posts of a Wi-Fi sensor, and over one relay of a phone. */
 const getHandoverDelayMs = (sourceId: string) =>
   sourceId === WIFI_SOURCE_ID ? 130 * SECOND_MS : 45 * SECOND_MS;
+
+/** Keeps a bucket far below Firestore's document size. A 1 Hz sensor stays under it. */
+const MAX_BUCKET_READINGS = 5000;
 
 export function findTimeProblem(ts: number, now: number): string | undefined {
   if (ts - now > MAX_FUTURE_MS)
@@ -48,19 +55,31 @@ export function listBucketIds(readings: readonly { ts: number }[]): string[] {
   return uniq(readings.map(getBucketId));
 }
 
-/** One source is evaluated at a time, so one spike heard by two phones is not two readings. */
+/**
+ * One source is evaluated at a time, so one spike heard by two phones is not two
+ * readings. Another takes over when it goes quiet, or at once to raise an alert.
+ */
 function selectEvaluatedReadings(
-  { source }: SensorMonitor,
+  { monitor: { source }, evaluation }: SensorState,
+  config: EvaluatorConfig,
   sourceId: string,
   readings: StoredReading[],
 ): StoredReading[] {
-  const handoverTs =
-    !source || source.id === sourceId
-      ? -Infinity
-      : source.lastTs + getHandoverDelayMs(source.id);
-  return readings.filter(
-    (reading) => reading.ts > handoverTs && hasWeatherValue(reading),
+  const listReadingsAfter = (ts: number) =>
+    readings.filter((reading) => reading.ts > ts && hasWeatherValue(reading));
+  if (!source || source.id === sourceId) return listReadingsAfter(-Infinity);
+
+  const newerReadings = listReadingsAfter(
+    source.lastTs + SAME_SAMPLE_TOLERANCE_MS,
   );
+  const raisesAlert = evaluateReadings(
+    evaluation.state,
+    newerReadings,
+    config,
+  ).events.some(isRaisingEvent);
+  return raisesAlert
+    ? newerReadings
+    : listReadingsAfter(source.lastTs + getHandoverDelayMs(source.id));
 }
 
 function mergeIntoBuckets(
@@ -78,7 +97,13 @@ function mergeIntoBuckets(
       ...added,
       ...pinned.filter((reading) => getBucketId(reading) === id),
     ]).filter(hasWeatherValue);
-    return { id, orgId, ...encodeReadings(merged, Number(id)) };
+    const bounded =
+      merged.length > MAX_BUCKET_READINGS
+        ? thinReadings(
+            merged.map((reading) => ({ ...reading, isPinned: false })),
+          )
+        : merged;
+    return { id, orgId, ...encodeReadings(bounded, Number(id)) };
   });
 }
 
@@ -100,13 +125,13 @@ export function recordReadings(
   const lastSeenAt = getLastSeenAt(latest);
   const hasNewerReading = lastSeenAt !== sensor.lastSeenAt;
 
-  const evaluated = selectEvaluatedReadings(state.monitor, sourceId, readings);
+  const { monitor } = state;
+  const wifiSeenAt =
+    sourceId === WIFI_SOURCE_ID ? readings.at(-1)?.ts : undefined;
+  const config = getEvaluatorConfig(sensor, state.thresholds);
+  const evaluated = selectEvaluatedReadings(state, config, sourceId, readings);
   const lastTs = evaluated.at(-1)?.ts ?? -Infinity;
-  let evaluation = evaluateReadings(
-    state.evaluation.state,
-    evaluated,
-    getEvaluatorConfig(sensor, state.thresholds),
-  );
+  let evaluation = evaluateReadings(state.evaluation.state, evaluated, config);
   if (hasNewerReading && getStatusByAge(lastSeenAt, now) === "cloud")
     evaluation = chainEvaluation(evaluation, (next) => endSilence(next, now));
 
@@ -118,19 +143,20 @@ export function recordReadings(
       shiftDeg: evaluation.state.shiftDeg,
     }),
     latest,
-    wifiConfigured:
-      sensor.wifiConfigured ||
-      (sourceId === WIFI_SOURCE_ID && readings.length > 0),
+    wifiConfigured: sensor.wifiConfigured || wifiSeenAt !== undefined,
   };
   return {
     evaluation,
     sensor: isEqual(changedSensor, sensor)
       ? sensor
       : { ...changedSensor, updatedAt: getNextVersion(sensor, now) },
-    monitor:
-      lastTs > (state.monitor.source?.lastTs ?? 0)
-        ? { ...state.monitor, source: { id: sourceId, lastTs } }
-        : state.monitor,
+    monitor: {
+      ...monitor,
+      ...(lastTs > (monitor.source?.lastTs ?? 0) && {
+        source: { id: sourceId, lastTs },
+      }),
+      ...((wifiSeenAt ?? 0) > (monitor.wifiSeenAt ?? 0) && { wifiSeenAt }),
+    },
     buckets: mergeIntoBuckets(
       state,
       sensor.orgId,

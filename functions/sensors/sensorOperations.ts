@@ -1,4 +1,3 @@
-import { endSilence } from "@/domain/alerts/silence";
 import type { Membership } from "@/domain/orgs/org";
 import { decodeReadings, type StoredReading } from "@/domain/readings/history";
 import { sanitizeReading } from "@/domain/readings/reading";
@@ -7,10 +6,7 @@ import {
   deriveSensorId,
   type Sensor,
 } from "@/domain/sensors/sensor";
-import {
-  applySensorCommand as applyCommand,
-  type SensorCommand,
-} from "@/domain/sensors/sensorCommand";
+import { type SensorCommand } from "@/domain/sensors/sensorCommand";
 import {
   assertDeviceRights,
   createDenial,
@@ -27,6 +23,7 @@ import {
 import { requireOwnSensor } from "./requireOwnSensor";
 import { createSensorKey } from "./sensorKeys";
 import { updateSensor } from "./updateSensor";
+import { applyCommandToState } from "./sensorState";
 
 function assertCanManage(
   membership: Membership,
@@ -76,22 +73,7 @@ export const applySensorCommand: Operation<"applySensorCommand"> = async (
 
   const documents = await updateSensor(context, command.sensorId, (state) => {
     assertCommandAllowed(membership, state.sensor, command);
-    if (command.type === "disconnect") {
-      const wasOnlyFeed =
-        state.sensor?.relayedBy === userId && !state.sensor.wifiConfigured;
-      return {
-        monitor: { ...state.monitor, disconnect: { userId, ts: command.ts } },
-        evaluation: wasOnlyFeed
-          ? endSilence(state.evaluation.state, now, "disconnected")
-          : state.evaluation,
-      };
-    }
-    const { sensor, thresholds } = applyCommand(state, command, {
-      userId,
-      orgId,
-      now,
-    });
-    return { sensor, thresholds };
+    return applyCommandToState(state, command, { userId, orgId, now });
   });
 
   if (command.type === "remove") {

@@ -7,45 +7,22 @@ import {
 } from "@/domain/alerts/alert";
 import type { AlertEvent } from "@/domain/alerts/alertEvent";
 import {
-  closeAllAlerts,
-  closeDisabledAlerts,
-  hasOpenThresholdAlert,
-} from "@/domain/alerts/closeAlerts";
-import {
-  chainEvaluation,
   evaluatorStateSchema,
   INITIAL_EVALUATOR_STATE,
-  type Evaluation,
-  type EvaluatorState,
 } from "@/domain/alerts/evaluator";
-import {
-  DEFAULT_THRESHOLDS,
-  type SensorThresholds,
-} from "@/domain/alerts/thresholds";
+import { type SensorThresholds } from "@/domain/alerts/thresholds";
 import { createJsonSchema } from "@/domain/schemas";
 import type { Sensor } from "@/domain/sensors/sensor";
 import type { SensorDocuments } from "@/domain/sensors/sensorCommand";
-import {
-  isPackedUp,
-  OFFLINE_AFTER_MS,
-  STALE_AFTER_MS,
-} from "@/domain/sensors/sensorStatus";
 import type { Records } from "@/domain/sync/collections";
-import { pushAlerts } from "../alerts/pushAlerts";
+import { pushAlert } from "../alerts/pushAlerts";
 import type { SensorMonitor } from "../collections";
 import type { ServerContext } from "../ServerContext";
+import { type SensorState, finalizeSensorState } from "./sensorState";
 
 type HistoryBucket = Records["readings"];
 
 const evaluatorTextSchema = createJsonSchema(evaluatorStateSchema);
-
-export interface SensorState extends SensorDocuments {
-  monitor: SensorMonitor;
-  /** Starts with no events. */
-  evaluation: Evaluation;
-  /** Those of the requested history buckets that exist. */
-  buckets: HistoryBucket[];
-}
 
 /** One round trip, because an alarm waits for it. */
 async function readSensorState(
@@ -109,44 +86,6 @@ async function buildChangedAlerts(
   );
 }
 
-function closeEndedAlerts(
-  { sensor, thresholds, evaluation }: SensorState,
-  now: number,
-): Evaluation {
-  return chainEvaluation(evaluation, (state) => {
-    if (!sensor) return closeAllAlerts(state, now, "sensorRemoved");
-    if (isPackedUp(sensor, sensor.lastSeenAt))
-      return closeAllAlerts(state, now, "packedUp");
-    return closeDisabledAlerts(
-      state,
-      thresholds?.metrics ?? DEFAULT_THRESHOLDS,
-      now,
-    );
-  });
-}
-
-/** A relaying phone that merely leaves coverage raises nothing, unless an alert is open. */
-function getSilenceDueAt(
-  sensor: Sensor,
-  { disconnect }: SensorMonitor,
-  evaluator: EvaluatorState,
-): number | undefined {
-  const { lastSeenAt } = sensor;
-  if (
-    lastSeenAt === undefined ||
-    evaluator.silence ||
-    isPackedUp(sensor, lastSeenAt)
-  )
-    return undefined;
-  const wasDisconnected =
-    disconnect !== undefined &&
-    disconnect.userId === sensor.relayedBy &&
-    disconnect.ts >= lastSeenAt;
-  if (hasOpenThresholdAlert(evaluator) && !wasDisconnected)
-    return lastSeenAt + STALE_AFTER_MS;
-  return sensor.wifiConfigured ? lastSeenAt + OFFLINE_AFTER_MS : undefined;
-}
-
 function writeSensorState(
   { collections }: ServerContext,
   transaction: Transaction,
@@ -177,7 +116,6 @@ function writeSensorState(
   transaction.set(collections.sensorMonitors.doc(sensor.id), {
     ...monitor,
     evaluator: JSON.stringify(state),
-    silenceDueAt: getSilenceDueAt(sensor, monitor, state),
   });
 }
 
@@ -199,11 +137,10 @@ export async function updateSensor(
         sensorId,
         bucketIds,
       );
-      const changed = { ...previous, ...change(previous) };
-      const next = {
-        ...changed,
-        evaluation: closeEndedAlerts(changed, context.getTime()),
-      };
+      const next = finalizeSensorState(
+        { ...previous, ...change(previous) },
+        context.getTime(),
+      );
       const { events } = next.evaluation;
 
       const sensor = next.sensor ?? previous.sensor;
@@ -223,6 +160,6 @@ export async function updateSensor(
       };
     },
   );
-  await pushAlerts(context, audibleAlerts);
+  await Promise.all(audibleAlerts.map((alert) => pushAlert(context, alert)));
   return documents;
 }

@@ -41,10 +41,20 @@ const getPersonalRow = memoizeByFirstArgument(personalizeRow);
 const selectCoarseNow = (state: RootState) =>
   floorToInterval(selectNow(state), 10 * SECOND_MS);
 
+const selectServerAlerts = (state: RootState) => state.replica.records.alerts;
+
+/** A time that the server has recorded has passed, however slow this phone's clock is. */
+const selectLastServerEventTs = createSelector([selectServerAlerts], (alerts) =>
+  Math.max(0, ...Object.values(alerts).map(({ updatedAt }) => updatedAt)),
+);
+
 const selectValidReceipts = createSelector(
-  [selectReceiptsById, selectCoarseNow],
-  (receipts, now) =>
-    Object.values(receipts).filter((receipt) => !isFutureDated(receipt, now)),
+  [selectReceiptsById, selectLastServerEventTs, selectCoarseNow],
+  (receipts, lastServerEventTs, now) =>
+    Object.values(receipts).filter(
+      (receipt) =>
+        receipt.alarmTs <= lastServerEventTs || !isFutureDated(receipt, now),
+    ),
   SHALLOW_EQUAL_RESULT,
 );
 
@@ -62,7 +72,7 @@ export const selectRowReceipts = (
 ) => selectReceiptsBySubject(state)[getSubjectKey(sourceId, metric)];
 
 const selectSensorRows = createSelector(
-  [(state: RootState) => state.replica.records.alerts, selectLocalAlertsById],
+  [selectServerAlerts, selectLocalAlertsById],
   (serverAlerts, localAlerts) =>
     groupOverlappingAlerts([
       ...Object.values(localAlerts),

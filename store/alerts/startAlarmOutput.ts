@@ -11,11 +11,12 @@ import { logError } from "@/domain/errors";
 import { MINUTE_MS, SECOND_MS } from "@/domain/time";
 import type { Unsubscribe } from "@/domain/types";
 import type { SoundName } from "@/services/sound/AlarmSound";
-import { selectIsForeground, selectNow } from "../device/deviceSlice";
+import { selectNow } from "../device/deviceSlice";
 import { selectIsAlertSoundOn } from "../device/preferencesSlice";
 import { selectUnits } from "../org/orgSelectors";
 import type { AppContext } from "../runtime/context";
 import { selectUnacknowledgedRows } from "./alertSelectors";
+import type { RootState } from "../rootReducer";
 
 const REPEAT_INTERVALS_MS: Record<
   AlertLevel,
@@ -26,8 +27,19 @@ const REPEAT_INTERVALS_MS: Record<
   emergency: { inApp: 3 * SECOND_MS, notification: 8 * SECOND_MS },
 };
 
+const selectRingingRow = (state: RootState) =>
+  selectUnacknowledgedRows(state).find(
+    ({ attention }) => attention === "ringing",
+  );
+
 /** An older tone, seen after a restart or a gap in signal, is not played. */
 const MAX_TONE_AGE_MS = 5 * MINUTE_MS;
+
+/** Each repost postpones this copy, so the system repeats the alarm only once the app has stopped running. */
+const FALLBACK_NOTIFICATION = {
+  id: "unacknowledged-alarm",
+  schedule: { delayMs: 90 * SECOND_MS, repeats: true },
+};
 
 /** Turns unacknowledged alerts into sound, haptics and notifications. */
 export function startAlarmOutput({
@@ -45,10 +57,6 @@ export function startAlarmOutput({
 
   const isAudible = (level: AlertLevel) =>
     level === "emergency" || selectIsAlertSoundOn(getState());
-  const findRingingRow = () =>
-    selectUnacknowledgedRows(getState()).find(
-      ({ attention }) => attention === "ringing",
-    );
 
   function ringAlarm(level: AlertLevel) {
     sound.setLoop(level !== "warning" && isAudible(level) ? level : undefined);
@@ -62,14 +70,21 @@ export function startAlarmOutput({
     const units = selectUnits(getState());
     lastNotifiedAt = serverClock.getTime();
     notifiedRowIds.add(row.id);
-    notifier
-      .post({
-        id: row.id,
-        title: formatNotificationTitle(row, row.headlineEvent, units),
-        body: `${row.sourceName}. ${formatAlertBody(row, units, lastNotifiedAt)}`,
-        sound: isAudible(level) ? soundName : undefined,
-      })
-      .catch(logError);
+    const notification = {
+      id: row.id,
+      title: formatNotificationTitle(row, row.headlineEvent, units),
+      body: `${row.sourceName}. ${formatAlertBody(row, units, lastNotifiedAt)}`,
+      sound: isAudible(level) ? soundName : undefined,
+    };
+    notifier.post(notification).catch(logError);
+    if (row === selectRingingRow(getState()))
+      notifier
+        .post({ ...notification, ...FALLBACK_NOTIFICATION })
+        .catch(logError);
+  }
+
+  function cancelFallback() {
+    notifier.cancel(FALLBACK_NOTIFICATION.id).catch(logError);
   }
 
   /** True once for each raise, whichever side's copy of it the row holds. */
@@ -108,8 +123,7 @@ export function startAlarmOutput({
         (row.lastRaise.sound === "alarm" || !notifiedRowIds.has(row.id)),
     );
     const previousLevel = ringingLevel;
-    ringingLevel = rows.find(({ attention }) => attention === "ringing")
-      ?.headlineEvent.level;
+    ringingLevel = selectRingingRow(getState())?.headlineEvent.level;
 
     if (
       ringingLevel &&
@@ -134,16 +148,13 @@ export function startAlarmOutput({
   }
 
   function repeatAlarm(now: number) {
-    const row = findRingingRow();
+    const row = selectRingingRow(getState());
     if (!row || !ringingLevel) return;
     const intervalsMs = REPEAT_INTERVALS_MS[ringingLevel];
     if (Math.abs(now - lastRungAt) >= intervalsMs.inApp)
       ringAlarm(ringingLevel);
-    // Off screen the notification carries the sound, and it plays only once.
-    if (
-      !selectIsForeground(getState()) &&
-      Math.abs(now - lastNotifiedAt) >= intervalsMs.notification
-    )
+    // Off screen, or with media muted, the notification carries the sound, and it plays only once.
+    if (Math.abs(now - lastNotifiedAt) >= intervalsMs.notification)
       postNotification(row, ringingLevel);
   }
 
@@ -155,6 +166,11 @@ export function startAlarmOutput({
       () => ringingLevel && ringAlarm(ringingLevel),
       { skipInitial: true },
     ),
+    observe(
+      (state) => selectRingingRow(state) === undefined,
+      (isQuiet) => (isQuiet ? cancelFallback() : undefined),
+    ),
     () => updateOutput([]),
+    cancelFallback,
   ]);
 }

@@ -13,13 +13,13 @@ export function startPushReception(
 ): Unsubscribe {
   if (!push) return noop;
 
-  function receiveMessage({ alert }: PushMessage) {
+  function receiveMessage({ collection, record }: PushMessage) {
     // A push has a shortened timeline, so it must not replace the listener's copy of the same version.
     const isNewer =
-      alert.updatedAt >
-      (getState().replica.records.alerts[alert.id]?.updatedAt ?? 0);
-    if (isNewer && alert.orgId === orgId)
-      replica.receive("alerts", [alert]).catch(logError);
+      record.updatedAt >
+      (getState().replica.records[collection][record.id]?.updatedAt ?? 0);
+    if (isNewer && record.orgId === orgId)
+      replica.receive(collection, [record]).catch(logError);
   }
   return combineUnsubscribes([
     push.onMessage(receiveMessage),

@@ -14,6 +14,7 @@ import {
   selectIsDisconnected,
   selectLastContactAt,
 } from "../sync/connectionSlice";
+import { announceOutage } from "./announceOutage";
 
 const WATCHDOG_ID = "monitoring-stopped";
 const WATCHDOG_DELAY_MS = 2 * MINUTE_MS;
@@ -55,7 +56,7 @@ const selectKeepAlivePlan = createSelector(
 /** Keeps the app running while watch mode is on, and says so when it cannot. */
 export function startWatchMode(context: AppContext): Unsubscribe {
   const {
-    services: { keepAlive, notifier, sound },
+    services: { keepAlive, notifier },
     getState,
     observe,
   } = context;
@@ -94,14 +95,12 @@ export function startWatchMode(context: AppContext): Unsubscribe {
     );
   }
 
-  function announceServerLoss(hasLostServer: boolean) {
+  async function announceServerLoss(hasLostServer: boolean) {
     if (!hasLostServer) return notifier.cancel(SERVER_LOST_ID);
-    sound.playOnce("warning");
-    return notifier.post({
+    announceOutage(context.services, {
       id: SERVER_LOST_ID,
       title: "No contact for 5 minutes",
       body: "The crew's alerts cannot reach this phone.",
-      sound: "warning",
     });
   }
 

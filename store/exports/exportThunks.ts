@@ -1,5 +1,5 @@
 import { range as createRange, sumBy } from "es-toolkit";
-import { UserFacingError } from "@/domain/errors";
+import { ServerUnreachableError, UserFacingError } from "@/domain/errors";
 import { createExportFile, type ExportFile } from "@/domain/exports/exportFile";
 import { getRangeError } from "@/domain/exports/exportRange";
 import {
@@ -21,10 +21,12 @@ import {
   selectOrgFieldReadings,
 } from "../map/featureSelectors";
 import { selectMemberNameLookup, selectOrgName } from "../org/orgSelectors";
-import type { AppThunk, ThunkDependencies } from "../runtime/context";
+import type { AppThunk } from "../runtime/context";
 import { fetchHistory } from "../sensors/historyThunks";
 import { selectOwnSensors } from "../sensors/sensorSelectors";
-import { selectIsScopeLoaded } from "../sync/replicaSlice";
+import { selectIsMapLoaded } from "../map/mapSources";
+import type { RootState } from "../rootReducer";
+import { selectIsDisconnected } from "../sync/connectionSlice";
 
 const FETCH_SPAN_MS = 5 * DAY_MS;
 
@@ -34,16 +36,8 @@ function assertHasRows(rowCount: number, message: string): void {
   if (rowCount === 0) throw new UserFacingError(message);
 }
 
-function assertIsLoaded(
-  { session, getState }: ThunkDependencies,
-  collection: "features" | "fieldReadings",
-): void {
-  if (
-    !selectIsScopeLoaded(getState(), {
-      collection,
-      orgId: session.requireOrg().context.orgId,
-    })
-  ) {
+function assertIsMapLoaded(state: RootState): void {
+  if (!selectIsMapLoaded(state)) {
     throw new UserFacingError(
       "This phone has not finished loading the crew's map. Try again with a signal.",
     );
@@ -90,7 +84,9 @@ export const buildReadingsExport =
 export const buildFieldReadingsExport =
   ({ from, to }: TimeRange): AppThunk<ExportFile> =>
   (_dispatch, getState, dependencies) => {
-    assertIsLoaded(dependencies, "fieldReadings");
+    // Without a signal the replica lacks what the crew has added since.
+    if (selectIsDisconnected(getState())) throw new ServerUnreachableError();
+    assertIsMapLoaded(getState());
     const readings = selectOrgFieldReadings(getState()).filter(
       ({ ts }) => ts >= from && ts <= to,
     );
@@ -128,8 +124,8 @@ export const buildAlertLogExport =
 export const buildMapExport =
   (format: MapFormat): AppThunk<ExportFile> =>
   (_dispatch, getState, dependencies) => {
-    assertIsLoaded(dependencies, "features");
     const state = getState();
+    assertIsMapLoaded(state);
     const flagKinds = selectFlagKinds(state);
     const contents = {
       drawings: selectOrgFeatures(state)

@@ -100,18 +100,30 @@ export const importShapes =
       importId: services.device.createUuid(),
       importName: truncateText(fileName, MAX_NAME_LENGTH),
     };
-    await dispatch(
-      saveRecords(
-        "features",
-        shapes.map((shape) => ({
-          content: {
-            ...shape,
-            ...source,
-            category: shape.category ?? categories[shape.kind],
-          },
-        })),
-      ),
+    const features = shapes.map((shape) => ({
+      id: services.device.createUuid(),
+      content: {
+        ...shape,
+        ...source,
+        category: shape.category ?? categories[shape.kind],
+      },
+    }));
+    const flags = features.flatMap(({ id, content: { flag } }) =>
+      flag
+        ? [
+            {
+              content: {
+                targetId: id,
+                kind: flag,
+                note: `Flagged in ${source.importName}`,
+              },
+            },
+          ]
+        : [],
     );
+    // Flags first, so that an unsafe zone never shows without its flag.
+    await dispatch(saveRecords("flags", flags));
+    await dispatch(saveRecords("features", features));
     dispatch(
       boundsRequested(
         computeBounds({

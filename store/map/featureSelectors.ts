@@ -17,6 +17,8 @@ import {
   selectFieldReadingsById,
   selectFlagsById,
 } from "../sync/syncSelectors";
+import type { MapLayerToggle } from "@/domain/preferences";
+import { selectHiddenLayers } from "../device/preferencesSlice";
 
 const MAX_COMPARISON_AGE_MS = 12 * HOUR_MS;
 
@@ -25,22 +27,39 @@ export const selectIsOwnRecord = (
   { createdBy, orgId }: Pick<OwnedRecord, "createdBy" | "orgId">,
 ) => createdBy === selectUserId(state) && orgId === selectActiveOrgId(state);
 
-/** A flag counts only on a drawing of its own organisation. */
+/** A flag counts only on a record of its own organisation. */
 export const selectFlagsByFeature = createSelector(
   [selectFlagsById, selectFeaturesById],
-  (flags, features): ById<Flag[]> =>
-    groupBy(
+  (flags, features): ById<Flag[]> => {
+    const withdrawnFlagIds = Object.values(flags)
+      .filter(
+        ({ kind, targetId, orgId }) =>
+          kind === "withdrawn" && flags[targetId]?.orgId === orgId,
+      )
+      .map(({ targetId }) => targetId);
+    return groupBy(
       Object.values(flags).filter(
-        ({ featureId, orgId }) => features[featureId]?.orgId === orgId,
+        ({ id, targetId, orgId }) =>
+          features[targetId]?.orgId === orgId && !withdrawnFlagIds.includes(id),
       ),
-      ({ featureId }) => featureId,
-    ),
+      ({ targetId }) => targetId,
+    );
+  },
 );
 
 export const selectFlagKinds = createSelector(
   [selectFlagsByFeature],
   (flags): ById<FlagKind | undefined> => mapValues(flags, findLeadingFlagKind),
   SHALLOW_EQUAL_RESULT,
+);
+
+/** Partners' records follow the partners' toggle; the organisation's own follow `ownLayer`. */
+export const selectVisibilityCheck = createSelector(
+  [selectHiddenLayers, selectActiveOrgId],
+  (hiddenLayers, activeOrgId) => (orgId: string, ownLayer?: MapLayerToggle) => {
+    const layer = orgId === activeOrgId ? ownLayer : "partners";
+    return layer === undefined || !hiddenLayers.includes(layer);
+  },
 );
 
 export const selectOrgFeatures = createSelector(
@@ -60,11 +79,11 @@ export const selectOrgFieldReadings = createSelector(
 );
 
 export const selectLogEntries = createSelector(
-  [selectOrgFeatures, selectOrgFieldReadings],
-  (features, readings): LogEntry[] =>
-    [...features, ...readings].sort(
-      (first, second) => getLogTime(second) - getLogTime(first),
-    ),
+  [selectFeaturesById, selectFieldReadingsById, selectVisibilityCheck],
+  (features, readings, isVisible): LogEntry[] =>
+    [...Object.values(features), ...Object.values(readings)]
+      .filter(({ orgId }) => isVisible(orgId))
+      .sort((first, second) => getLogTime(second) - getLogTime(first)),
 );
 
 /** The same observer's weather reading before this one, within a shift. */

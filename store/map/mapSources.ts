@@ -3,7 +3,6 @@ import { buildDrawingFeatures } from "@/domain/features/featureSource";
 import { FIELD_READING_LABELS } from "@/domain/fieldReadings/fieldReading";
 import { computeBounds, type Bounds } from "@/domain/geo/bounds";
 import { createCollection, createPointFeature } from "@/domain/geo/geometry";
-import type { MapLayerToggle } from "@/domain/preferences";
 import {
   buildHaloFeature,
   buildSensorMarker,
@@ -16,7 +15,6 @@ import {
   selectOpenWarnings,
 } from "../alerts/alertSelectors";
 import { selectMinute, selectNow } from "../device/deviceSlice";
-import { selectHiddenLayers } from "../device/preferencesSlice";
 import {
   selectActiveOrgId,
   selectPartnerNames,
@@ -36,18 +34,9 @@ import {
   selectFeaturesById,
   selectFieldReadingsById,
 } from "../sync/syncSelectors";
-import { selectFlagKinds } from "./featureSelectors";
+import { selectFlagKinds, selectVisibilityCheck } from "./featureSelectors";
 
 const getDrawingFeatures = memoizeByFirstArgument(buildDrawingFeatures);
-
-/** Partners' records follow the partners' toggle; the organisation's own follow `ownLayer`. */
-const selectVisibilityCheck = createSelector(
-  [selectHiddenLayers, selectActiveOrgId],
-  (hiddenLayers, activeOrgId) => (orgId: string, ownLayer?: MapLayerToggle) => {
-    const layer = orgId === activeOrgId ? ownLayer : "partners";
-    return layer === undefined || !hiddenLayers.includes(layer);
-  },
-);
 
 const selectVisibleSnapshots = createSelector(
   [selectSensorSnapshots, selectVisibilityCheck],
@@ -186,8 +175,12 @@ const listContent = (state: RootState) => [
 
 /** False until the server has first been heard, when an empty map would mean nothing. */
 export const selectIsMapLoaded = (state: RootState) =>
-  (["sensors", "features", "fieldReadings"] as const).every((collection) =>
-    selectIsScopeLoaded(state, { collection, orgId: selectActiveOrgId(state) }),
+  (["sensors", "features", "flags", "fieldReadings"] as const).every(
+    (collection) =>
+      selectIsScopeLoaded(state, {
+        collection,
+        orgId: selectActiveOrgId(state),
+      }),
   );
 
 export const selectHasMapContent = (state: RootState) =>

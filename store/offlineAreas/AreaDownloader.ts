@@ -100,6 +100,8 @@ export async function loadAreaDownloader({
           controller.signal.aborted ? abortReason : getUserMessage(error),
         ),
       );
+      // Mapbox has no other way to stop a download.
+      if (isTooLarge || !controller.signal.aborted) await tilePacks.remove(id);
     } finally {
       downloads.delete(id);
       dispatch(progressChanged({ id }));

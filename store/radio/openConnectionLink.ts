@@ -11,6 +11,7 @@ import type { AppContext } from "../runtime/context";
 import { runEvery } from "../runtime/observe";
 import type { LinkOptions, SensorLink } from "./SensorLink";
 import { readDeviceInformation, streamChannels } from "./streamChannels";
+import { createFrozenDetector } from "@/domain/bluetooth/frozenDetector";
 
 /** The first retries use no timer, because a locked phone may not run one. */
 const IMMEDIATE_RETRY_COUNT = 3;
@@ -25,6 +26,7 @@ export function openConnectionLink(
   const { radio, clock } = context.services;
   const profile = SENSOR_PROFILES[device.profileId];
   const dropRepeats = createRepeatFilter(0);
+  const isFrozen = createFrozenDetector();
   let attempt = new AbortController();
   let activeConnection: RadioConnection | undefined;
   let attemptsSinceLastPacket = 0;
@@ -61,7 +63,9 @@ export function openConnectionLink(
 
     let isIdle = true;
     const stopStreaming = combineUnsubscribes([
-      streamChannels(context, connection, channels, (packet) => {
+      streamChannels(context, connection, channels, (packet, wasNotified) => {
+        if (isFrozen(packet.values, wasNotified, clock.getMonotonicTime()))
+          return;
         isIdle = false;
         attemptsSinceLastPacket = 0;
         onValues(dropRepeats(packet, clock.getMonotonicTime()));

@@ -19,8 +19,8 @@ import { selectNow } from "../device/deviceSlice";
 import type { AppContext } from "../runtime/context";
 
 const POLL_INTERVAL_MS = 2 * SECOND_MS;
-/** Some firmware notifies only when a value changes. */
-const QUIET_REREAD_INTERVAL_MS = 10 * SECOND_MS;
+/** Some firmware notifies only when a value changes. A re-read counts as a sample, so it comes as late as "live" allows. */
+const QUIET_REREAD_INTERVAL_MS = 25 * SECOND_MS;
 
 export async function readDeviceInformation(
   connection: RadioConnection,
@@ -47,7 +47,7 @@ export function streamChannels(
   { services: { clock }, observe }: AppContext,
   connection: RadioConnection,
   channels: (Channel & Characteristic)[],
-  onPacket: (packet: Packet) => void,
+  onPacket: (packet: Packet, wasNotified: boolean) => void,
 ): Unsubscribe {
   const pollers = channels.map((channel) => {
     const intervalMs = channel.canNotify
@@ -58,11 +58,13 @@ export function streamChannels(
       : -Infinity;
     let isReading = false;
 
-    function handleBytes(bytes: Uint8Array) {
+    function handleBytes(bytes: Uint8Array, wasNotified: boolean) {
       lastActivityAt = clock.getMonotonicTime();
-      onPacket(channel.decode(bytes));
+      onPacket(channel.decode(bytes), wasNotified);
     }
-    if (channel.canNotify) connection.monitor(channel, handleBytes);
+
+    if (channel.canNotify)
+      connection.monitor(channel, (bytes) => handleBytes(bytes, true));
 
     return () => {
       if (
@@ -76,7 +78,7 @@ export function streamChannels(
       // A failed read needs no report of its own: the value ages, and silence raises an alert.
       void connection
         .read(channel)
-        .then(handleBytes, noop)
+        .then((bytes) => handleBytes(bytes, false), noop)
         .finally(() => (isReading = false));
     };
   });

@@ -58,28 +58,23 @@ export async function loadMonitorState({
       .catch(logError);
   }
 
-  function removeAlerts(shouldRemove: (alert: LocalAlert) => boolean) {
-    changeAlerts({
-      removeIds: Object.values(selectLocalAlertsById(getState()))
-        .filter(shouldRemove)
-        .map(({ id }) => id),
-    });
-  }
-
   dispatch(localAlertsChanged({ put: storedAlerts.items }));
-  removeAlerts(
-    ({ activeUntil }) =>
-      activeUntil < serverClock.getTime() - ALERT_RETENTION_MS,
-  );
+  const retainedSince = serverClock.getTime() - ALERT_RETENTION_MS;
+  changeAlerts({
+    removeIds: storedAlerts.items
+      .filter(({ activeUntil }) => activeUntil < retainedSince)
+      .map(({ id }) => id),
+  });
   sensors.forEach(publishReadings);
 
   return {
     save,
-    removeAlerts,
+    changeAlerts,
     listSensors: () => [...sensors.values()],
     getSensor: ({ id, orgId, name }: Sensor): MonitoredSensor => ({
       evaluator: INITIAL_EVALUATOR_STATE,
       latest: {},
+      lastSeenAt: 0,
       ...sensors.get(id),
       id,
       orgId,

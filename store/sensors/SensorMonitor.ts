@@ -9,10 +9,7 @@ import { endSilence } from "@/domain/alerts/silence";
 import { createBurstStamper } from "@/domain/bluetooth/burstStamper";
 import type { PacketValues } from "@/domain/bluetooth/profiles/sensorProfile";
 import { combineUnsubscribes } from "@/domain/emitter";
-import {
-  getLastSeenAt,
-  mergeLatestValues,
-} from "@/domain/readings/latestValues";
+import { mergeLatestValues } from "@/domain/readings/latestValues";
 import {
   applyNorthOffset,
   hasWeatherValue,
@@ -29,6 +26,8 @@ import type { Relay } from "./Relay";
 import { selectSensorDocuments } from "./sensorSelectors";
 import { startSilenceDetector } from "./SilenceDetector";
 import { startAlertClosing } from "./startAlertClosing";
+import { shiftAlertTimes } from "@/domain/alerts/alert";
+import { selectLocalAlertsById } from "../alerts/localAlertsSlice";
 
 const SAVE_INTERVAL_MS = 10 * SECOND_MS;
 const MAX_TICK_DELAY_MS = 1.5 * SECOND_MS;
@@ -51,18 +50,24 @@ export function startSensorMonitor(
       monitored,
       closeAllAlerts(monitored.evaluator, now, "disconnected"),
     );
-    monitorState.removeAlerts(
+    const futureAlerts = Object.values(
+      selectLocalAlertsById(getState()),
+    ).filter(
       ({ sensorId, activeUntil }) =>
         sensorId === sensor.id && activeUntil > now,
     );
+    monitorState.changeAlerts({
+      put: futureAlerts.map((alert) =>
+        shiftAlertTimes(alert, now - monitored.lastSeenAt),
+      ),
+    });
     monitorState.removeSensor(sensor.id);
     stampers.delete(sensor.id);
   }
 
   function stampValues(sensor: Sensor, values: PacketValues): number {
     const now = serverClock.getTime();
-    const lastSeenAt =
-      getLastSeenAt(monitorState.getSensor(sensor).latest) ?? now;
+    const { lastSeenAt } = monitorState.getSensor(sensor);
     if (lastSeenAt - now > MAX_CLOCK_STEP_BACK_MS)
       restartEvaluation(sensor, now);
     const stampBurst = stampers.get(sensor.id) ?? createBurstStamper();
@@ -90,6 +95,7 @@ export function startSensorMonitor(
       evaluation = chainEvaluation(evaluation, (state) =>
         endSilence(state, ts),
       );
+      monitored.lastSeenAt = ts;
       silenceDetector.markLive(sensorId);
     }
     // A field that arrives as unknown or impossible loses its previous value at once.

@@ -1,5 +1,6 @@
 import {
   sensorCommandSchema,
+  type SensorChanges,
   type SensorCommand,
 } from "@/domain/sensors/sensorCommand";
 import type { AppThunk } from "../runtime/context";
@@ -16,7 +17,7 @@ const COMMAND_LABELS: Record<SensorCommand["type"], string> = {
 
 export const queueSensorCommand =
   (command: SensorCommand): AppThunk =>
-  async (_dispatch, getState, { services, session }) => {
+  async (_dispatch, getState, { services, session, serverClock }) => {
     const { outbox } = session.requireUser();
     const { orgId } = session.requireOrg().context;
     const sensor =
@@ -31,7 +32,20 @@ export const queueSensorCommand =
           kind: "command",
           orgId,
           command: sensorCommandSchema.parse(command),
+          unverifiedOffsetMs: serverClock.getUnverifiedOffsetMs(),
         },
       ],
     }));
   };
+
+export const editSensor =
+  (sensorId: string, changes: SensorChanges): AppThunk =>
+  (dispatch, _getState, { serverClock }) =>
+    dispatch(
+      queueSensorCommand({
+        type: "update",
+        sensorId,
+        changes,
+        ts: serverClock.getTime(),
+      }),
+    );

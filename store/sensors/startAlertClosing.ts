@@ -4,7 +4,6 @@ import {
   closeAllAlerts,
   closeDisabledAlerts,
 } from "@/domain/alerts/closeAlerts";
-import { getLastSeenAt } from "@/domain/readings/latestValues";
 import type { Sensor } from "@/domain/sensors/sensor";
 import { getLiveTimeoutMs, isPackedUp } from "@/domain/sensors/sensorStatus";
 import type { Unsubscribe } from "@/domain/types";
@@ -13,11 +12,11 @@ import type { MonitorState } from "./MonitorState";
 import { selectSensorDocuments, selectThresholds } from "./sensorSelectors";
 
 function findCloseReason(
-  monitored: MonitoredSensor,
+  { lastSeenAt: localSeenAt }: MonitoredSensor,
   sensor: Sensor | undefined,
 ): CloseReason | undefined {
   if (!sensor) return "sensorRemoved";
-  const localSeenAt = getLastSeenAt(monitored.latest) ?? 0;
+
   if (isPackedUp(sensor, localSeenAt)) return "packedUp";
   // This phone no longer hears the sensor and the server does, so the server's alert is the current one.
   return (sensor.lastSeenAt ?? 0) - localSeenAt >

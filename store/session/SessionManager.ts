@@ -7,6 +7,7 @@ import { advanceClock } from "../device/startDeviceTracking";
 import type { AppContext } from "../runtime/context";
 import { signedOut, storageFailed } from "./sessionSlice";
 import { startUserRuntime, type UserRuntime } from "./startUserRuntime";
+import { announceOutage } from "../alerts/announceOutage";
 
 /** Opens and closes the signed-in user's runtime. It never waits for the network. */
 export function createSessionManager(context: AppContext) {
@@ -25,6 +26,7 @@ export function createSessionManager(context: AppContext) {
     user = undefined;
     closingUser?.stop();
     dispatch(signedOut({ wasSignedOutByServer }));
+    services.files.removeCachedFiles();
     await deviceDatabase.account.write(null);
     await closingUser?.context.userDatabase.removeCache();
   }
@@ -40,15 +42,11 @@ export function createSessionManager(context: AppContext) {
   async function closeExpiredSession() {
     if (!user) return;
     await closeUser(true).catch(logError);
-    services.sound.playOnce("warning");
-    await services.notifier
-      .post({
-        id: "signed-out",
-        title: "Flankvane was signed out",
-        body: "Alarms have stopped. Sign in again.",
-        sound: "warning",
-      })
-      .catch(logError);
+    announceOutage(services, {
+      id: "signed-out",
+      title: "Flankvane was signed out",
+      body: "Alarms have stopped. Sign in again.",
+    });
   }
 
   function stop() {

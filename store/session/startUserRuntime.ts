@@ -3,7 +3,7 @@ import type { Account } from "@/domain/accounts/account";
 import { createTaskQueue } from "@/domain/concurrency";
 import { combineUnsubscribes } from "@/domain/emitter";
 import { UserFacingError } from "@/domain/errors";
-import { selectActiveOrgId } from "../org/orgSelectors";
+import { selectActiveOrgId, selectMembership } from "../org/orgSelectors";
 import type { AppContext, UserContext } from "../runtime/context";
 import { startConnectionMonitor } from "../sync/ConnectionMonitor";
 import { loadOutbox } from "../sync/Outbox";
@@ -12,6 +12,7 @@ import { loadReplica } from "../sync/Replica";
 import { startReplication } from "../sync/startReplication";
 import { orgClosed, signedIn } from "./sessionSlice";
 import { startOrgRuntime, type OrgRuntime } from "./startOrgRuntime";
+import { announceOutage } from "../alerts/announceOutage";
 
 async function createUserContext(
   context: AppContext,
@@ -47,10 +48,22 @@ export async function startUserRuntime(
     context.dispatch(orgClosed());
   }
 
+  async function leaveOrg({ context: { services, orgDatabase } }: OrgRuntime) {
+    const membership = selectMembership(context.getState());
+    if (membership?.status === "removed")
+      announceOutage(services, {
+        id: "removed-from-org",
+        title: `You were removed from ${membership.orgName}`,
+        body: "Alarms have stopped, your own sensors' too.",
+      });
+    services.files.removeCachedFiles();
+    await orgDatabase.removeLocalRows();
+  }
+
   async function switchOrg(orgId: string | undefined) {
     const previousOrg = org;
     closeOrg();
-    await previousOrg?.context.orgDatabase.removeLocalRows();
+    if (previousOrg) await leaveOrg(previousOrg);
     if (orgId === undefined) return;
     org = await startOrgRuntime(
       { ...context, orgId, orgDatabase: context.userDatabase.openOrg(orgId) },

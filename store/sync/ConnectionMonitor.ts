@@ -14,6 +14,8 @@ import {
 export const SYNC_INTERVAL_MS = MINUTE_MS;
 const UNREACHABLE_RETRY_INTERVAL_MS = 15 * SECOND_MS;
 
+const INITIAL_LISTEN_TIMEOUT_MS = 30 * SECOND_MS;
+
 /** Knows whether the server answers, and reconnects without waiting for Firestore's back-off. */
 export function startConnectionMonitor(context: UserContext) {
   const { services, serverClock, userDatabase, dispatch, getState, observe } =
@@ -22,6 +24,9 @@ export function startConnectionMonitor(context: UserContext) {
   let isListening = false;
   let isStopped = false;
   let contactCount = 0;
+  let hasPingFailed = false;
+  let listenTimeoutMs = INITIAL_LISTEN_TIMEOUT_MS;
+  let waitingSince = services.clock.getMonotonicTime();
 
   function recordContact() {
     contactCount += 1;
@@ -40,18 +45,25 @@ export function startConnectionMonitor(context: UserContext) {
       await serverClock.verifyOffset();
     } catch (error) {
       logUnlessUnreachable(error);
+      hasPingFailed = true;
       const hasHeardNothing = contactCount === initialContactCount;
       if (hasHeardNothing && !isStopped && getStatus() !== "offline")
         dispatch(connectionChanged({ status: "unreachable" }));
       return false;
     }
+    hasPingFailed = false;
     if (isStopped) return false;
-    recordContact();
-    userDatabase.lastContactAt.write(serverClock.getTime()).catch(logError);
+    // Alerts arrive by listener, so an answered ping alone is not contact.
+    if (isListening) {
+      recordContact();
+      userDatabase.lastContactAt.write(serverClock.getTime()).catch(logError);
+    } else if (getStatus() === "offline")
+      dispatch(connectionChanged({ status: "connecting" }));
     return true;
   }
 
   async function resetConnection() {
+    waitingSince = services.clock.getMonotonicTime();
     await services.records.resetConnection();
     dispatch(retryRequested());
   }
@@ -62,15 +74,30 @@ export function startConnectionMonitor(context: UserContext) {
     await Promise.all([resetConnection(), pingServer()]);
   }
 
-  async function checkConnection() {
-    const wasDisconnected = selectIsDisconnected(getState());
-    if ((await pingServer()) && (wasDisconnected || !isListening))
+  async function checkConnection(needsReset = false) {
+    const wasDisconnected = hasPingFailed || getStatus() === "offline";
+    if ((await pingServer()) && (wasDisconnected || needsReset))
       await resetConnection();
+  }
+
+  /** The timeout doubles, so that a large first load on a slow link can still finish. */
+  async function resetStalledListeners() {
+    const waitedMs = services.clock.getMonotonicTime() - waitingSince;
+    if (
+      isListening ||
+      hasPingFailed ||
+      getStatus() === "offline" ||
+      waitedMs < listenTimeoutMs
+    )
+      return;
+    listenTimeoutMs *= 2;
+    dispatch(connectionChanged({ status: "unreachable" }));
+    await resetConnection();
   }
 
   async function retryNow() {
     dispatch(retryRequested());
-    await checkConnection();
+    await checkConnection(!isListening);
   }
 
   void pingServer();
@@ -79,6 +106,10 @@ export function startConnectionMonitor(context: UserContext) {
     reportListening(isNowListening: boolean) {
       const wasListening = isListening;
       isListening = isNowListening;
+      if (wasListening) {
+        listenTimeoutMs = INITIAL_LISTEN_TIMEOUT_MS;
+        waitingSince = services.clock.getMonotonicTime();
+      }
       // A snapshot can still be in transit when the phone reports that it is offline.
       if (getStatus() === "offline") return;
       if (isListening) recordContact();
@@ -95,6 +126,7 @@ export function startConnectionMonitor(context: UserContext) {
         (isForeground) => (isForeground ? retryNow() : undefined),
         { skipInitial: true },
       ),
+      runEvery(context, 5 * SECOND_MS, resetStalledListeners),
       runEvery(context, SYNC_INTERVAL_MS, () =>
         getStatus() === "unreachable" ? undefined : checkConnection(),
       ),

@@ -62,7 +62,7 @@ export async function loadReplica(context: UserContext, outbox: Outbox) {
   const { userDatabase, dispatch, getState } = context;
   await restoreRecords(context);
   /** Keeps a late acknowledgement from reviving a deleted record. */
-  const deletedIds = new Set<string>();
+  const deletedPaths = new Set<string>();
   let hasUnsavedRows = false;
   let isClosed = false;
 
@@ -104,14 +104,14 @@ export async function loadReplica(context: UserContext, outbox: Outbox) {
       const tombstones = records.flatMap((record: object) =>
         isTombstone(record) ? [record] : [],
       );
-      tombstones.forEach(({ id }) => deletedIds.add(id));
+      tombstones.forEach(({ id }) => deletedPaths.add(`${collection}/${id}`));
       if (isOwnedCollection(collection))
         reportOverriddenEdits(context, collection, tombstones);
 
       await writeChanges(collection, {
         put: records.filter(
           (record): record is Records[Name] =>
-            !deletedIds.has(record.id) &&
+            !deletedPaths.has(`${collection}/${record.id}`) &&
             isNewerVersion(record, existing[record.id]),
         ),
         removeIds: [...removedIds, ...tombstones.map(({ id }) => id)].filter(

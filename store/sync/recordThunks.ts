@@ -38,7 +38,8 @@ function prepareNextVersion(
       createdBy: userId,
       writerId,
       updatedAt,
-      revision: (previous?.revision ?? 0) + 1,
+      // Seeded from the time, so that it does not repeat when `previous` is missing from the replica.
+      revision: Math.max(updatedAt, (previous?.revision ?? 0) + 1),
     } satisfies Partial<OwnedRecord>,
     createEntry: (
       record: RecordEntry["record"],

@@ -9,6 +9,7 @@ import type { UserContext } from "../runtime/context";
 import type { Outbox } from "./Outbox";
 import { selectEntriesById } from "./outboxSlice";
 import type { Replica } from "./Replica";
+import type { SensorCommand } from "@/domain/sensors/sensorCommand";
 
 export interface SenderContext extends UserContext {
   outbox: Outbox;
@@ -110,13 +111,28 @@ async function sendProfile(
   await replica.receive("users", [profile]);
 }
 
+/** A command's time is compared with readings' times, so it gets the same correction as they do. */
+async function restampCommand(
+  { serverClock }: SenderContext,
+  { command, unverifiedOffsetMs }: CommandEntry,
+): Promise<SensorCommand> {
+  if (!("ts" in command) || unverifiedOffsetMs === undefined) return command;
+  if (!serverClock.isVerified()) await serverClock.verifyOffset();
+  return {
+    ...command,
+    ts: command.ts + serverClock.getOffsetMs() - unverifiedOffsetMs,
+  };
+}
+
 /** The answer enters the replica before the entry leaves, so that the sensor never vanishes in between. */
 async function sendCommand(
-  { services, replica }: SenderContext,
-  { orgId, command }: CommandEntry,
+  context: SenderContext,
+  entry: CommandEntry,
 ): Promise<void> {
+  const { services, replica } = context;
+  const command = await restampCommand(context, entry);
   const { sensor, thresholds } = await services.api.call("applySensorCommand", {
-    orgId,
+    orgId: entry.orgId,
     command,
   });
   const removedIds = sensor ? [] : [command.sensorId];

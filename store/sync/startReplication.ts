@@ -31,6 +31,13 @@ const RETENTION_MS: Partial<Record<ReplicatedCollection, number>> = {
   warnings: ALERT_RETENTION_MS,
 };
 
+/** These stand for the connection: the profile's listener is always open, and the others carry the alarms. */
+const MONITORED_COLLECTIONS: ReplicatedCollection[] = [
+  "users",
+  "alerts",
+  "warnings",
+];
+
 const getSyncedAt = (record: { id: string; syncedAt?: number }) =>
   record.syncedAt;
 
@@ -50,6 +57,15 @@ export function startReplication(
     (orgId, collaborations) => listReplicaScopes(userId, orgId, collaborations),
     DEEP_EQUAL_RESULT,
   );
+
+  const interruptedKeys = new Set<string>();
+
+  function reportListener(scope: ReplicaScope, isInterrupted: boolean) {
+    if (!MONITORED_COLLECTIONS.includes(scope.collection)) return;
+    if (isInterrupted) interruptedKeys.add(getScopeKey(scope));
+    else interruptedKeys.delete(getScopeKey(scope));
+    connection.reportListening(interruptedKeys.size === 0);
+  }
 
   function subscribeToScope(scope: ReplicaScope) {
     const { collection } = scope;
@@ -84,8 +100,6 @@ export function startReplication(
         );
     }
 
-    // The profile's listener is always open, so it stands for the connection.
-    const isConnectionProbe = collection === "users";
     const unsubscribe = services.records.subscribe(
       buildScopeQuery(
         scope,
@@ -94,15 +108,14 @@ export function startReplication(
       {
         onSnapshot(snapshot) {
           applySnapshot(snapshot).catch(logError);
-          if (isConnectionProbe) connection.reportListening(true);
+          reportListener(scope, false);
         },
-        onDisconnected() {
-          if (isConnectionProbe) connection.reportListening(false);
-        },
+        onDisconnected: () => reportListener(scope, true),
         onError(error) {
           // A refusal follows a lost membership or collaboration, whose own document then ends the scope.
-          if (!(error instanceof RequestRefusedError))
-            logUnlessUnreachable(error);
+          const isRefusal = error instanceof RequestRefusedError;
+          if (!isRefusal) logUnlessUnreachable(error);
+          reportListener(scope, !isRefusal);
           subscriptions.delete(key);
         },
       },
@@ -128,6 +141,8 @@ export function startReplication(
     observe(selectScopes, (scopes) => {
       const scopeKeys = scopes.map(getScopeKey);
       closeSubscriptions((scope) => !scopeKeys.includes(getScopeKey(scope)));
+      for (const key of interruptedKeys)
+        if (!scopeKeys.includes(key)) interruptedKeys.delete(key);
       openMissingSubscriptions();
       return replica.purgeOutside(scopes);
     }),

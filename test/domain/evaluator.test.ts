@@ -247,7 +247,8 @@ describe("wind shift", () => {
     );
     const { state } = evaluateReadings(INITIAL_EVALUATOR_STATE, before, CONFIG);
     expect(
-      evaluateReadings(state, after, { ...CONFIG, siteKey: "moved" }).events,
+      evaluateReadings(state, after, { ...CONFIG, siteChangedAt: after[0].ts })
+        .events,
     ).toEqual([]);
   });
 

@@ -333,7 +333,7 @@ describe("callables", () => {
     ["applySensorCommand", buildCommand({ type: "disconnect", ts: 1 }), CREW],
     [
       "applySensorCommand",
-      buildCommand({ type: "update", changes: { name: "Renamed" } }),
+      buildCommand({ type: "update", changes: { name: "Renamed" }, ts: 1 }),
       ["author", "admin"],
     ],
     [

@@ -34,7 +34,7 @@ export const SAMPLE_CONTENT: {
   [Name in OwnedCollection]: ContentOf<Records[Name]>;
 } = {
   features: buildFireline(),
-  flags: { featureId: "line", kind: "unsafe", note: "" },
+  flags: { targetId: "line", kind: "unsafe", note: "" },
   fieldReadings: buildSmokeColumn(1),
   warnings: { text: "Outflow", level: "warning", durationMs: HOUR_MS },
   receipts: {

@@ -105,6 +105,12 @@ test.each([
     /limit is 1000/,
   ],
   [
+    "too many hours",
+    () => range(101).map((hour) => ({ ts: now - hour * HOUR_MS, tempC: 20 })),
+    413,
+    /limit is 100\./,
+  ],
+  [
     "too many bytes",
     () => ({ ts: now, padding: "x".repeat(300_000) }),
     413,

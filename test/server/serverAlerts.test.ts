@@ -6,6 +6,7 @@ import { createServerActions } from "../emulator/serverActions";
 import { buildOwnedFields } from "../support/records";
 import { waitUntil } from "../support/waitUntil";
 import { createSensorFixture } from "./sensorFixture";
+import { pushWarning } from "@/functions/alerts/pushAlerts";
 
 let fixture;
 let now;
@@ -19,8 +20,8 @@ const buildPair = (windSpeedMs, ts = now) => [
   { ts: ts - 1000, windSpeedMs },
   { ts, windSpeedMs },
 ];
-const sendCommand = (type) =>
-  server.callAs(fixture.admin.id, "applySensorCommand", {
+const sendCommand = (type, user = fixture.admin) =>
+  server.callAs(user.id, "applySensorCommand", {
     orgId: fixture.org.id,
     command: { type, sensorId: fixture.sensorId, ts: now },
   });
@@ -74,6 +75,32 @@ describe("silence", () => {
     expect(await listOpenMetrics()).toEqual(expected);
   });
 
+  test("a second phone's disconnect does not undo the first's", async () => {
+    await server.storeReadings(
+      fixture.sensorId,
+      buildPair(10, now - 6 * MINUTE_MS),
+      fixture.admin.id,
+    );
+    await sendCommand("disconnect");
+    await sendCommand("disconnect", fixture.member);
+    await checkSilence(serverContext);
+    expect(await listOpenMetrics()).toEqual(["windSpeed"]);
+  });
+
+  test("a former Wi-Fi sensor that a phone now carries raises none", async () => {
+    await server.storeReadings(
+      fixture.sensorId,
+      buildPair(2, now - 60 * MINUTE_MS),
+      fixture.admin.id,
+    );
+    await server.storeReadings(
+      fixture.sensorId,
+      buildPair(2, now - 600 * MINUTE_MS),
+    );
+    await checkSilence(serverContext);
+    expect(await listOpenMetrics()).toEqual([]);
+  });
+
   test("the next reading clears it", async () => {
     await server.storeReadings(
       fixture.sensorId,
@@ -114,6 +141,41 @@ describe("push", () => {
         ),
       ),
     );
+  });
+
+  test("an alert that cleared hours ago is not pushed", async () => {
+    const send = jest.fn();
+    const ts = now - 360 * MINUTE_MS;
+    await createServerActions({
+      ...serverContext,
+      push: { send },
+    }).storeReadings(fixture.sensorId, [
+      ...buildPair(10, ts),
+      ...buildPair(2, ts + MINUTE_MS),
+    ]);
+    expect([(await fixture.readAlerts()).length, send.mock.calls]).toEqual([
+      1,
+      [],
+    ]);
+  });
+
+  test("a crew warning goes to everyone but its author", async () => {
+    const { org, admin, member } = fixture;
+    const send = jest.fn();
+    const warning = {
+      ...buildOwnedFields(randomUUID(), org.id, member.id, now),
+      text: "Leave the line",
+      level: "emergency",
+      durationMs: 30 * MINUTE_MS,
+    };
+    await server.storeRecords("warnings", [warning]);
+    await pushWarning({ ...serverContext, push: { send } }, warning.id);
+    expect(send.mock.calls).toMatchObject([
+      [
+        admin.id,
+        { title: "Emergency: Leave the line", body: member.displayName },
+      ],
+    ]);
   });
 
   test("a failure loses no alert", async () => {

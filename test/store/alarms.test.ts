@@ -236,7 +236,10 @@ describe("across the crew", () => {
     const teammate = await simulation.addPhone("ben", [], { push });
     await teammate.setLink("down");
     await streamValues(WARNING);
-    messages.emit({ alert: simulation.server.listRecords("alerts")[0] });
+    messages.emit({
+      collection: "alerts",
+      record: simulation.server.listRecords("alerts")[0],
+    });
     expect(teammate.output.sounds).toEqual(["warning"]);
     await teammate.setLink("up");
     expect(teammate.output.sounds).toEqual(["warning"]);

@@ -238,3 +238,22 @@ describe("between one author's two phones", () => {
     ]).toMatchObject([{ line: "later" }, [{ cause: "superseded" }], 0]);
   });
 });
+
+test("an edit of a drawing that the replica has lost is not taken for the stored version", async () => {
+  const simulation = new Simulation();
+  const phone = await simulation.addPhone();
+  await phone.saveDrawing("line", "old");
+  await simulation.advanceTime(MINUTE_MS);
+  await phone.setLink("down");
+  const { rows } = phone.app.storage;
+  for (const key of rows.keys())
+    if (key.includes("cache/features")) rows.set(key, "{");
+  await phone.restart();
+  await phone.saveDrawing("line", "new");
+
+  await phone.setLink("up", false);
+  await simulation.advanceTime(2 * MINUTE_MS);
+  expect(simulation.server.listRecords("features")).toMatchObject([
+    { note: "new" },
+  ]);
+});

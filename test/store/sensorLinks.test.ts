@@ -10,7 +10,7 @@ import {
   selectSensorSnapshot,
   selectThresholds,
 } from "@/store/sensors/sensorSelectors";
-import { queueSensorCommand } from "@/store/sensors/sensorThunks";
+import { editSensor, queueSensorCommand } from "@/store/sensors/sensorThunks";
 import { selectPendingCount } from "@/store/sync/syncSelectors";
 import {
   ScriptedCalypso,
@@ -82,11 +82,14 @@ describe("profiles", () => {
     station.emitReading(MILD);
     phone.setLocked(true);
     await simulation.advanceTime(5 * MINUTE_MS);
+    const { notifications, sounds } = phone.output;
+    expect(notifications.get(`paused-${sensorId}`).postCount).toBe(1);
+
     phone.setLocked(false);
-    expect([
-      phone.output.notifications.get(`paused-${sensorId}`).postCount,
-      phone.output.sounds,
-    ]).toEqual([1, []]);
+    expect([notifications.has(`paused-${sensorId}`), sounds]).toEqual([
+      false,
+      [],
+    ]);
   });
 });
 
@@ -303,13 +306,7 @@ describe("on the map", () => {
 
   test("the north offset turns the direction", async () => {
     const { phone, sensorId, streamValues } = await createLookout();
-    await phone.dispatch(
-      queueSensorCommand({
-        type: "update",
-        sensorId,
-        changes: { northOffsetDeg: 100 },
-      }),
-    );
+    await phone.dispatch(editSensor(sensorId, { northOffsetDeg: 100 }));
     await streamValues(MILD);
     expect(selectSensorSnapshot(phone.state, sensorId).values.windDirDeg).toBe(
       10,

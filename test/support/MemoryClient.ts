@@ -54,7 +54,11 @@ export function createMemoryClient(
     let changedIds: Set<string> | undefined = new Set(ids);
 
     function deliverChanges() {
-      if (state.mode !== "up") return listener.onDisconnected();
+      if (state.mode !== "up") {
+        // The SDK reports its return with a snapshot, even an empty one.
+        changedIds ??= new Set();
+        return listener.onDisconnected();
+      }
       if (!changedIds) return;
       const records = [...changedIds]
         .map((id) => table.get(id))

@@ -3,10 +3,7 @@ import { INITIAL_EVALUATOR_STATE } from "@/domain/alerts/evaluator";
 import { createEmitter } from "@/domain/emitter";
 import { RequestRefusedError } from "@/domain/errors";
 import type { StoredReading } from "@/domain/readings/history";
-import {
-  applySensorCommand,
-  type SensorCommand,
-} from "@/domain/sensors/sensorCommand";
+import { type SensorCommand } from "@/domain/sensors/sensorCommand";
 import {
   getCollectionPath,
   type CollectionName,
@@ -14,8 +11,15 @@ import {
 } from "@/domain/sync/collections";
 import type { QueryFilter, RecordQuery } from "@/domain/sync/queries";
 import { MINUTE_MS } from "@/domain/time";
-import { recordReadings } from "@/functions/sensors/recordReadings";
-import type { SensorState } from "@/functions/sensors/updateSensor";
+import {
+  recordReadings,
+  WIFI_SOURCE_ID,
+} from "@/functions/sensors/recordReadings";
+import {
+  applyCommandToState,
+  finalizeSensorState,
+  type SensorState,
+} from "@/functions/sensors/sensorState";
 import type { RecordWrite } from "@/services/records/SharedRecords";
 
 function matchesFilter(
@@ -101,73 +105,72 @@ export class MemoryServer {
   }
 
   applyCommand(userId: string, orgId: string, command: SensorCommand) {
-    const { sensor, thresholds } = applySensorCommand(
-      this.getSensorDocuments(command.sensorId),
-      command,
-      { userId, orgId, now: this.getTime() },
+    return this.updateSensor(command.sensorId, (state) =>
+      applyCommandToState(state, command, {
+        userId,
+        orgId,
+        now: this.getTime(),
+      }),
     );
-    if (sensor && thresholds) {
-      this.putRecord("thresholds", thresholds);
-      this.putRecord("sensors", sensor);
-    } else {
-      this.removeRecord("thresholds", command.sensorId);
-      this.removeRecord("sensors", command.sensorId);
-    }
-    return { sensor, thresholds };
   }
 
-  /** Runs the functions' own ingest logic. */
   ingestReadings(
     sensorId: string,
     readings: StoredReading[],
-    sourceId = "wifi",
+    sourceId = WIFI_SOURCE_ID,
     relayedBy?: string,
   ): void {
-    const { sensor, thresholds } = this.getSensorDocuments(sensorId);
-    if (!sensor) throw new RequestRefusedError("This sensor has been removed.");
-    const monitorState = this.monitors.get(sensorId) ?? {
-      monitor: { id: sensorId },
-      evaluation: { state: INITIAL_EVALUATOR_STATE, events: [] },
-    };
-    const state = {
-      ...monitorState,
-      sensor,
-      thresholds,
-      buckets: this.listRecords("readings", sensorId),
-    };
-    const next = {
-      ...state,
-      ...recordReadings(state, {
-        sensor,
+    this.updateSensor(sensorId, (state) => {
+      if (!state.sensor)
+        throw new RequestRefusedError("This sensor has been removed.");
+      return recordReadings(state, {
+        sensor: state.sensor,
         readings,
         sourceId,
         relayedBy,
         now: this.getTime(),
-      }),
-    };
-
-    this.monitors.set(sensorId, {
-      monitor: next.monitor,
-      evaluation: next.evaluation,
+      });
     });
-    next.buckets.forEach((bucket) =>
-      this.putRecord("readings", bucket, sensorId),
-    );
-    this.putRecord("sensors", next.sensor);
-    const { events } = next.evaluation;
-    if (events.length > 0)
-      applyAlertEvents(
-        Object.fromEntries(this.getTable("alerts")),
-        sensor,
-        events,
-      ).forEach((alert) => this.putRecord("alerts", alert));
   }
 
-  private getSensorDocuments(sensorId: string) {
-    return {
+  /** Runs the functions' own state changes, without their transaction. */
+  private updateSensor(
+    sensorId: string,
+    change: (state: SensorState) => Partial<SensorState>,
+  ) {
+    const previous: SensorState = {
+      monitor: { id: sensorId },
+      evaluation: { state: INITIAL_EVALUATOR_STATE, events: [] },
+      ...this.monitors.get(sensorId),
       sensor: this.getTable("sensors").get(sensorId),
       thresholds: this.getTable("thresholds").get(sensorId),
+      buckets: this.listRecords("readings", sensorId),
     };
+    const { sensor, thresholds, monitor, evaluation, buckets } =
+      finalizeSensorState({ ...previous, ...change(previous) }, this.getTime());
+    this.monitors.set(sensorId, {
+      monitor,
+      evaluation: { ...evaluation, events: [] },
+    });
+
+    if (sensor && thresholds) {
+      buckets.forEach((bucket) => this.putRecord("readings", bucket, sensorId));
+      if (thresholds !== previous.thresholds)
+        this.putRecord("thresholds", thresholds);
+      this.putRecord("sensors", sensor);
+    } else {
+      this.removeRecord("thresholds", sensorId);
+      this.removeRecord("sensors", sensorId);
+    }
+    if (previous.sensor && evaluation.events.length > 0) {
+      const alerts = applyAlertEvents(
+        Object.fromEntries(this.getTable("alerts")),
+        previous.sensor,
+        evaluation.events,
+      );
+      alerts.forEach((alert) => this.putRecord("alerts", alert));
+    }
+    return { sensor, thresholds };
   }
 
   private isWriteAllowed(userId: string, write: RecordWrite): boolean {

@@ -56,6 +56,7 @@ export function createFakeHardware(
       pickFile: () => Promise.resolve(undefined),
       shareFile: () => Promise.resolve(),
       shareText: () => Promise.resolve(),
+      removeCachedFiles: () => undefined,
     },
     haptics: { playPattern: (pattern) => (output.lastHaptic = pattern) },
     sound: {
