@@ -3,11 +3,21 @@ import { Directory, File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 import { Share } from "react-native";
 import type { Files } from "./Files";
+import { logError } from "@/domain/errors";
+
+const EXPORT_DIRECTORY_NAME = "exports";
+/** Where expo-document-picker puts its copies. */
+const PICKER_DIRECTORY_NAME = "DocumentPicker";
+
+function removeCacheDirectory(name: string): void {
+  const directory = new Directory(Paths.cache, name);
+  if (directory.exists) directory.delete();
+}
 
 /** The receiving app may read a file after the share sheet closes, so it is deleted by the next export. */
 function createEmptyExportDirectory(): Directory {
-  const directory = new Directory(Paths.cache, "exports");
-  if (directory.exists) directory.delete();
+  removeCacheDirectory(EXPORT_DIRECTORY_NAME);
+  const directory = new Directory(Paths.cache, EXPORT_DIRECTORY_NAME);
   directory.create();
   return directory;
 }
@@ -33,6 +43,15 @@ export const expoFiles: Files = {
     file.create();
     file.write(text);
     await shareAsync(file.uri, { mimeType, dialogTitle: name });
+  },
+  removeCachedFiles() {
+    try {
+      [EXPORT_DIRECTORY_NAME, PICKER_DIRECTORY_NAME].forEach(
+        removeCacheDirectory,
+      );
+    } catch (error) {
+      logError(error);
+    }
   },
   async shareText(message) {
     await Share.share({ message });

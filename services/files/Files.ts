@@ -12,4 +12,6 @@ export interface Files {
   pickFile: () => Promise<PickedFile | undefined>;
   shareFile: (file: ExportFile) => Promise<void>;
   shareText: (text: string) => Promise<void>;
+  /** Deletes the copies that picking and sharing leave behind. */
+  removeCachedFiles: () => void;
 }

@@ -1,10 +1,11 @@
-import { delay } from "es-toolkit";
+import { delay, range } from "es-toolkit";
 import {
   impactAsync,
   ImpactFeedbackStyle,
   notificationAsync,
   NotificationFeedbackType,
 } from "expo-haptics";
+import { Platform, Vibration } from "react-native";
 import { logError } from "@/domain/errors";
 import type { SoundName } from "../sound/AlarmSound";
 import type { HapticPattern, Haptics } from "./Haptics";
@@ -23,6 +24,13 @@ async function runPattern(pattern: HapticPattern): Promise<void> {
   if (pattern === "error")
     return notificationAsync(NotificationFeedbackType.Error);
   const { count, intervalMs } = PULSES[pattern];
+  // Android's heaviest impact is 60 ms at a quarter of full strength, too faint for a pocket.
+  if (Platform.OS === "android" && pattern !== "tone") {
+    const pauseAndPulseMs = [0.3, 0.7].map((share) =>
+      Math.round(share * intervalMs),
+    );
+    return Vibration.vibrate(range(count).flatMap(() => pauseAndPulseMs));
+  }
   for (let index = 0; index < count; index++) {
     await impactAsync(ImpactFeedbackStyle.Heavy);
     await delay(intervalMs);

@@ -31,8 +31,10 @@ export function createPhoneKeepAlive(): KeepAlive {
         await runExclusive(() => setAndroidService(isOn));
     },
     setScreenAwake: (isOn) =>
-      isOn
-        ? activateKeepAwakeAsync(KEEP_AWAKE_TAG)
-        : deactivateKeepAwake(KEEP_AWAKE_TAG),
+      runExclusive(async () => {
+        // The tag outlives a recreated Android activity, whose new window gets no flag while it is held.
+        await deactivateKeepAwake(KEEP_AWAKE_TAG);
+        if (isOn) await activateKeepAwakeAsync(KEEP_AWAKE_TAG);
+      }),
   };
 }

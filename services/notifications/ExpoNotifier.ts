@@ -70,7 +70,8 @@ export function createExpoNotifier(): Notifier {
       const isScheduled = request.content.data?.isScheduled === true;
       return Promise.resolve({
         shouldShowBanner: isScheduled,
-        shouldPlaySound: isScheduled,
+        // Android's channels use the alarm volume, and the app's own sound the media volume, which may be muted.
+        shouldPlaySound: isScheduled || Platform.OS === "android",
         shouldShowList: true,
         shouldSetBadge: false,
       });
@@ -82,7 +83,13 @@ export function createExpoNotifier(): Notifier {
       toPermission(await Notifications.getPermissionsAsync()),
     async requestPermission() {
       await channelsReady;
-      return toPermission(await Notifications.requestPermissionsAsync());
+      // On Android a request pauses the activity, even when it is already granted.
+      const current = await Notifications.getPermissionsAsync();
+      return toPermission(
+        current.granted
+          ? current
+          : await Notifications.requestPermissionsAsync(),
+      );
     },
     async post(notification) {
       const { id, title, body, sound, schedule } = notification;

@@ -8,7 +8,7 @@ export interface LocalNotification {
   id: string;
   title: string;
   body: string;
-  /** Played only while the app is off screen. */
+  /** iOS plays it only while the app is off screen. */
   sound?: SoundName;
   /** Delivered by the system, even if the app has stopped by then. */
   schedule?: { delayMs: number; repeats?: boolean };

@@ -21,7 +21,8 @@ import type { Radio } from "./Radio";
 
 const RADIO_STATES: Record<`${State}`, RadioState> = {
   Unknown: "unknown",
-  Resetting: "unknown",
+  // Android reports this while Bluetooth is being switched off or on.
+  Resetting: "off",
   Unsupported: "unsupported",
   Unauthorized: "denied",
   PoweredOff: "off",

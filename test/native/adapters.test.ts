@@ -20,6 +20,7 @@ import { buildPointShapefile } from "../support/buildShapefile";
 
 jest.mock("expo-location", () => ({
   requestForegroundPermissionsAsync: jest.fn(async () => ({ granted: false })),
+  getForegroundPermissionsAsync: jest.fn(async () => ({ granted: false })),
   getCurrentPositionAsync: jest.fn(),
 }));
 

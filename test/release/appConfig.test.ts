@@ -25,6 +25,7 @@ test("Android asks for no background location and no recording", () => {
     "FOREGROUND_SERVICE_CONNECTED_DEVICE",
     "INTERNET",
     "MODIFY_AUDIO_SETTINGS",
+    "SCHEDULE_EXACT_ALARM",
     "VIBRATE",
     "WAKE_LOCK",
   ]);
