@@ -10,6 +10,7 @@ import {
 import { getExpiresAt, type CrewWarning } from "./crewWarning";
 import { getLevelRank } from "./levels";
 import { getSubjectKey } from "./receipt";
+import { SAME_SAMPLE_TOLERANCE_MS } from "../sensors/sensorStatus";
 
 export const SAME_ALARM_WINDOW_MS = 5 * MINUTE_MS;
 
@@ -87,9 +88,20 @@ function mergeEvents(alerts: AlertGroup): TimelineEvent[] {
     )
     .sort(compareByTime);
   const kept: typeof entries = [];
-  for (const entry of entries) {
+  let alignedTs = 0;
+  for (const [index, entry] of entries.entries()) {
+    // Once both sides record one sample, no earlier event still awaits its copy, which trimming may have removed.
+    const next = entries[index + 1];
+    if (
+      next?.event.event === entry.event.event &&
+      next.isLocal !== entry.isLocal &&
+      next.ts - entry.ts <= SAME_SAMPLE_TOLERANCE_MS
+    )
+      alignedTs = entry.ts;
+
     const original = kept.findLast(
       ({ event, isLocal, matchedLevels }) =>
+        event.ts >= alignedTs &&
         isLocal !== entry.isLocal &&
         !matchedLevels.has(entry.event.level) &&
         isDuplicateEvent(entry.event, event),

@@ -171,6 +171,17 @@ describe("across the crew", () => {
     ]);
   });
 
+  test("every emergency rings, also once the timeline has been trimmed", async () => {
+    const { phone, streamValues } = await createLookout();
+    for (let gustIndex = 0; gustIndex < 25; gustIndex++) {
+      await streamValues({ windSpeedMs: 18 });
+      expect(phone.output.loop).toBe("emergency");
+      await phone.acknowledgeAll();
+      await streamValues(CALM);
+      if (gustIndex === 20) await phone.setLink("down");
+    }
+  });
+
   test("an alert is only on this phone until the server has it", async () => {
     const { phone, streamValues } = await createLookout();
     await phone.setLink("down");
