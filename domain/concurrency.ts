@@ -1,8 +1,6 @@
 import { Mutex } from "es-toolkit";
 
-export type RunExclusive = <Result>(
-  task: () => Promise<Result>,
-) => Promise<Result>;
+type RunExclusive = <Result>(task: () => Promise<Result>) => Promise<Result>;
 
 /** Returns a function that runs its tasks one at a time, in call order. */
 export function createTaskQueue(): RunExclusive {

@@ -3,7 +3,7 @@ export interface RateWindow {
   count: number;
 }
 
-export interface RateLimit {
+interface RateLimit {
   maxCount: number;
   windowMs: number;
 }

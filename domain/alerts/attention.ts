@@ -25,7 +25,7 @@ export interface PersonalAlertRow extends AlertRow {
 /** Limits a row's age, and an event's age within its row, so that every receipt they need is still kept. */
 const MAX_UNACKNOWLEDGED_AGE_MS = ALERT_RETENTION_MS / 2;
 
-export type RowPhase = "current" | "ended" | "archived";
+type RowPhase = "current" | "ended" | "archived";
 
 export function getRowPhase(
   row: AlertRow,
@@ -54,19 +54,17 @@ function listUnacknowledgedEvents(
   receipts: readonly Receipt[],
 ): TimelineEvent[] {
   if (row.warning?.createdBy === userId) return [];
-  const ownReceipts = receipts.filter(
-    (receipt) => receipt.createdBy === userId,
-  );
+
   const oldestTs = row.lastRaise.ts - MAX_UNACKNOWLEDGED_AGE_MS;
   return row.events.filter(
     (event) =>
       isRaisingEvent(event) &&
       event.ts >= oldestTs &&
-      !ownReceipts.some((receipt) => acknowledgesEvent(receipt, event)),
+      !receipts.some((receipt) => acknowledgesEvent(receipt, event)),
   );
 }
 
-/** `receipts` are everyone's receipts for the row's source and metric. */
+/** `receipts` are this user's receipts for the row's source and metric. */
 export function personalizeRow(
   row: AlertRow,
   phase: RowPhase,
@@ -119,7 +117,7 @@ export function buildReceiptContent(row: PersonalAlertRow): ContentOf<Receipt> {
   };
 }
 
-export interface MemberResponse {
+interface MemberResponse {
   member: Membership;
   acknowledgedAt: number | undefined;
 }

@@ -38,7 +38,7 @@ export const metricStateSchema = z.object({
   lastAlarmFromDeg: z.number().optional(),
   alert: trackedAlertSchema.optional(),
 });
-export type MetricState = z.infer<typeof metricStateSchema>;
+type MetricState = z.infer<typeof metricStateSchema>;
 
 export const INITIAL_METRIC_STATE: MetricState = { lastHeldAt: {} };
 

@@ -4,7 +4,7 @@ import { READING_RANGES, type ReadingField } from "../readings/reading";
 import { idSchema, timestampSchema } from "../schemas";
 import type { ValueRange } from "../units/quantityInput";
 import type { Quantity } from "../units/units";
-import { ALERT_LEVELS, type AlertLevel } from "./levels";
+import { type AlertLevel } from "./levels";
 
 export const THRESHOLD_METRICS = [
   "windSpeed",
@@ -160,15 +160,5 @@ export function isWithinMargin(
   // Rounded so that a value exactly on the margin is outside it.
   return (
     headroom <= 0 || round(headroom - Math.abs(limit) * CLEARING_MARGIN, 9) < 0
-  );
-}
-
-export function findCrossedLevel(
-  metric: ThresholdMetric,
-  value: number,
-  limits: Limits,
-): AlertLevel | undefined {
-  return ALERT_LEVELS.findLast((level) =>
-    hasCrossedLimit(metric, value, limits[level]),
   );
 }

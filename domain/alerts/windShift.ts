@@ -38,7 +38,7 @@ export const windShiftStateSchema = z.object({
   lastSpeed: timedValueSchema.optional(),
   lastDirection: timedValueSchema.optional(),
 });
-export type WindShiftState = z.infer<typeof windShiftStateSchema>;
+type WindShiftState = z.infer<typeof windShiftStateSchema>;
 
 export const INITIAL_WIND_SHIFT_STATE: WindShiftState = {
   bins: [],

@@ -8,7 +8,7 @@ import { idSchema, nameSchema, timestampSchema } from "../schemas";
 import { sensorSchema } from "../sensors/sensor";
 import { sensorCommandSchema } from "../sensors/sensorCommand";
 
-export const MAX_RELAY_LENGTH = 200_000;
+const MAX_RELAY_LENGTH = 200_000;
 
 const empty = z.object({});
 const memberInput = z.object({ userId: idSchema });

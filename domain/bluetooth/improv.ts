@@ -35,7 +35,7 @@ export const IMPROV_SCAN_CAPABILITY = 0b100;
 const MAX_DATA_LENGTH = 255;
 const HEADER_LENGTH = 2;
 
-export interface ImprovFrame {
+interface ImprovFrame {
   command: number;
   strings: string[];
 }

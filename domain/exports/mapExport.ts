@@ -15,7 +15,7 @@ import { formatUtcTime } from "./weatherColumns";
 
 export type MapFormat = "geojson" | "kml";
 
-export interface MapContents {
+interface MapContents {
   drawings: { feature: MapFeature; flag: FlagKind | undefined }[];
   readings: FieldReading[];
   sensors: Sensor[];

@@ -52,7 +52,7 @@ export function canBePlanned(category: FeatureCategory): boolean {
   return category === "fireline" || category === "dozerGuard";
 }
 
-export interface FeatureStyle {
+interface FeatureStyle {
   kind: FeatureKind;
   category: FeatureCategory;
   isPlanned: boolean;

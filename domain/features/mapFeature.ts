@@ -6,7 +6,7 @@ import { FEATURE_CATEGORIES, FEATURE_KINDS } from "./categories";
 
 /** At 24 characters a position, a shape stays under Firestore's 1 MiB. */
 export const MAX_FEATURE_POSITIONS = 30_000;
-export const MAX_GEOMETRY_LENGTH = 900_000;
+const MAX_GEOMETRY_LENGTH = 900_000;
 
 export const mapFeatureSchema = ownedRecordSchema.extend({
   kind: z.enum(FEATURE_KINDS),

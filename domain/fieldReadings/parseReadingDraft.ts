@@ -30,7 +30,7 @@ export type DraftTextField =
 export type DraftErrors = Partial<Record<DraftTextField | "position", string>>;
 export type Observation = Omit<FieldReadingContent, "lat" | "lon">;
 
-export interface ParsedReadingDraft {
+interface ParsedReadingDraft {
   errors: DraftErrors;
   /** The fields that can be read so far, for the live preview. */
   observation: Observation;

@@ -42,7 +42,6 @@ export const rememberedSiteSchema = fieldReadingSchema.pick({
   elevationM: true,
   site: true,
 });
-export type RememberedSite = z.infer<typeof rememberedSiteSchema>;
 
 /** `initial` is a whole reading when editing, and otherwise the time and remembered site. */
 export function createReadingDraft(

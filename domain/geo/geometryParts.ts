@@ -1,7 +1,7 @@
 import { flattenEach } from "@turf/meta";
 import type { Geometry, Position } from "geojson";
 
-export interface GeometryParts {
+interface GeometryParts {
   points: Position[];
   lines: Position[][];
   polygons: Position[][][];

@@ -54,7 +54,7 @@ export function countTilePacks(areas: readonly AreaExtent[]): number {
   return sumBy(areas, (area) => measurePacks(area).packCount);
 }
 
-export interface AreaEstimate {
+interface AreaEstimate {
   packCount: number;
   byteCount: number;
   /** The limit that forbids the download, if any. */

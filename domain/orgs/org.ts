@@ -41,7 +41,7 @@ export function hasDeviceRights(membership: Membership | undefined): boolean {
 export const LAST_ADMIN_MESSAGE =
   "An organisation needs an admin. Make another member an admin first.";
 
-export type DepartureKind = "soleMember" | "lastAdmin" | "ordinary";
+type DepartureKind = "soleMember" | "lastAdmin" | "ordinary";
 
 /** What the departure of `member` would leave of an organisation with `members`. */
 export function classifyDeparture(

@@ -9,7 +9,7 @@ import {
   type OverlayManifest,
 } from "./overlay";
 
-export const MAX_OVERLAY_CACHE_BYTES = 24 * MEGABYTE;
+const MAX_OVERLAY_CACHE_BYTES = 24 * MEGABYTE;
 
 export const cachedCellSchema = overlayCellSchema.extend({
   layer: overlayLayerSchema,

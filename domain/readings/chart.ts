@@ -57,7 +57,7 @@ function reduceToColumns(
     .sort(compareByTime);
 }
 
-export interface ChartOptions {
+interface ChartOptions {
   range: TimeRange;
   width: number;
   height: number;

@@ -16,7 +16,7 @@ export const readingBlockSchema = z.object({
   startTs: timestampSchema,
   rows: z.string(),
 });
-export type ReadingBlock = z.infer<typeof readingBlockSchema>;
+type ReadingBlock = z.infer<typeof readingBlockSchema>;
 
 /** One hour of one sensor's history. */
 export const historyBucketSchema = readingBlockSchema.extend({

@@ -12,7 +12,7 @@ import type { SensorSnapshot } from "./sensorStatus";
 
 const HALO_RADIUS_M = 250;
 
-export interface Halo extends LatLon {
+interface Halo extends LatLon {
   riskLevel: RiskLevel;
 }
 

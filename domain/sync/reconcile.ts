@@ -7,8 +7,7 @@ import { getNextVersion } from "./versions";
  * - deleted, superseded: the entry lost to another phone;
  * - sendable: the entry still wins.
  */
-export type EntryOutcome =
-  "acknowledged" | "deleted" | "superseded" | "sendable";
+type EntryOutcome = "acknowledged" | "deleted" | "superseded" | "sendable";
 
 /** Compares an unsent version with the server's: a delete wins, then the last writer. */
 export function compareWithServer(

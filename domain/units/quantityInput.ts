@@ -38,7 +38,7 @@ export function parseDecimal(text: string): number | undefined {
     : undefined;
 }
 
-export interface QuantityInput {
+interface QuantityInput {
   unit: Unit;
   /** In stored units. */
   range: ValueRange;

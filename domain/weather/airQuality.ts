@@ -12,7 +12,7 @@ const AQI_BANDS = [
 const STEPS_PER_UNIT = { pm25: 10, pm10: 1 };
 const POLLUTANTS = ["pm25", "pm10"] as const;
 
-export interface AirQuality {
+interface AirQuality {
   label: (typeof AQI_BANDS)[number]["label"];
   /** "500+" past the last breakpoint. */
   aqiText: string;

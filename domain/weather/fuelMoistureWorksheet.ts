@@ -8,10 +8,10 @@ import {
 
 export const ASPECTS = ["N", "E", "S", "W"] as const;
 /** Gentle is 0–30 %; steep is 31 % or more. */
-export const SLOPES = ["gentle", "steep"] as const;
+const SLOPES = ["gentle", "steep"] as const;
 /** The fire's height against the observer, in the tables' column order. */
-export const RELATIVE_ELEVATIONS = ["below", "level", "above"] as const;
-export const SHADINGS = ["unshaded", "shaded"] as const;
+const RELATIVE_ELEVATIONS = ["below", "level", "above"] as const;
+const SHADINGS = ["unshaded", "shaded"] as const;
 
 export const fuelSiteSchema = z.object({
   shading: z.enum(SHADINGS).optional(),

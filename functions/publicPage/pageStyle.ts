@@ -33,7 +33,7 @@ small { display: block; color: var(--muted); font-size: 14px; font-weight: 400 }
 .card { background: var(--card); border-radius: 12px; padding: 16px; box-shadow: 0 1px 3px #00000014 }
 ${RISK_RULES}
 dl { display: grid; grid-template-columns: 1fr 1fr; gap: 16px }
-dd { font-size: 24px; font-weight: 700; line-height: 1.3 }
+dd { font-size: min(24px, 6vw); font-weight: 700; line-height: 1.3 }
 .notice { display: none; background: ${ALERT_COLORS.warning.background}; color: ${ALERT_COLORS.warning.foreground} }
 .stale .notice { display: block }
 .stale .current { display: none }

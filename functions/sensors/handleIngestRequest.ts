@@ -26,7 +26,10 @@ const createKeyError = () =>
     { "WWW-Authenticate": "Bearer" },
   );
 
-async function ingestReadings(context: ServerContext, request: Request) {
+export async function ingestReadings(
+  context: ServerContext,
+  request: Pick<Request, "method" | "headers" | "rawBody">,
+) {
   if (request.method !== "POST")
     throw new IngestError(405, "Use POST.", { Allow: "POST" });
   const key = parseAuthorizationHeader(request.headers.authorization);

@@ -23,7 +23,7 @@ export class IngestError extends Error {
   }
 }
 
-export interface IngestProblem {
+interface IngestProblem {
   /** The reading's position in the request. */
   index: number;
   message: string;

@@ -32,6 +32,7 @@ import {
 import { selectEntriesById } from "../sync/outboxSlice";
 import { selectReceiptsById, selectWarningsById } from "../sync/syncSelectors";
 import { selectLocalAlertsById } from "./localAlertsSlice";
+import { selectUserId } from "../session/sessionSlice";
 
 const getAlertRow = memoizeByFirstArgument(buildAlertRow);
 const getWarningRow = memoizeByFirstArgument(buildWarningRow);
@@ -48,23 +49,41 @@ const selectLastServerEventTs = createSelector([selectServerAlerts], (alerts) =>
   Math.max(0, ...Object.values(alerts).map(({ updatedAt }) => updatedAt)),
 );
 
-const selectValidReceipts = createSelector(
-  [selectReceiptsById, selectLastServerEventTs, selectCoarseNow],
-  (receipts, lastServerEventTs, now) =>
-    Object.values(receipts).filter(
-      (receipt) =>
-        receipt.alarmTs <= lastServerEventTs || !isFutureDated(receipt, now),
-    ),
-  SHALLOW_EQUAL_RESULT,
-);
-
-const selectReceiptsBySubject = createSelector(
-  [selectValidReceipts],
-  (receipts): ById<Receipt[]> =>
+function createSubjectIndexSelector(
+  selectReceipts: (state: RootState) => Receipt[],
+) {
+  const selectValidReceipts = createSelector(
+    [selectReceipts, selectLastServerEventTs, selectCoarseNow],
+    (receipts, lastServerEventTs, now) =>
+      receipts.filter(
+        (receipt) =>
+          receipt.alarmTs <= lastServerEventTs || !isFutureDated(receipt, now),
+      ),
+    SHALLOW_EQUAL_RESULT,
+  );
+  return createSelector([selectValidReceipts], (receipts): ById<Receipt[]> =>
     groupBy(receipts, ({ sourceId, metric }) =>
       getSubjectKey(sourceId, metric),
     ),
+  );
+}
+
+const selectAllReceipts = createSelector([selectReceiptsById], (receipts) =>
+  Object.values(receipts),
 );
+
+const selectOwnReceipts = createSelector(
+  [selectAllReceipts, selectUserId],
+  (receipts, userId) =>
+    receipts.filter(({ createdBy }) => createdBy === userId),
+  SHALLOW_EQUAL_RESULT,
+);
+
+const selectReceiptsBySubject = createSubjectIndexSelector(selectAllReceipts);
+
+/** The alarm depends on these alone, so a teammate's receipt rebuilds no row. */
+const selectOwnReceiptsBySubject =
+  createSubjectIndexSelector(selectOwnReceipts);
 
 export const selectRowReceipts = (
   state: RootState,
@@ -103,7 +122,7 @@ const selectAlertRows = createSelector(
   [
     selectSensorRows,
     selectWarningRows,
-    selectReceiptsBySubject,
+    selectOwnReceiptsBySubject,
     selectMembership,
     selectCoarseNow,
   ],

@@ -36,7 +36,7 @@ const CLOUD_FAILURES: Record<number, string> = {
   [CLOUD_LINK_STATE.buttonNotPressed]: BUTTON_NOT_PRESSED,
 };
 
-export interface ProvisioningOptions {
+interface ProvisioningOptions {
   connection: RadioConnection;
   credentials: WifiCredentials;
   /** Called only once the sensor is ready, because a new key revokes the old one. */

@@ -2,8 +2,7 @@ import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import { signedOut } from "../session/sessionSlice";
 
 /** "offline" is the phone's own verdict; "unreachable" is a network that does not reach the server. */
-export type ConnectionStatus =
-  "connecting" | "connected" | "unreachable" | "offline";
+type ConnectionStatus = "connecting" | "connected" | "unreachable" | "offline";
 
 interface ConnectionState {
   status: ConnectionStatus;

@@ -56,7 +56,7 @@ function prepareNextVersion(
   };
 }
 
-export interface RecordInput<Name extends OwnedCollection> {
+interface RecordInput<Name extends OwnedCollection> {
   /** A new id is made when this is absent. */
   id?: string;
   content: ContentOf<Records[Name]>;

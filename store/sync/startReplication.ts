@@ -26,6 +26,9 @@ import { selectCursors } from "./replicaSlice";
 /** `syncedAt` is the time of the request, not of the commit, so writes can appear out of order. */
 const CURSOR_OVERLAP_MS = 5 * MINUTE_MS;
 
+/** The SDK holds and walks a listener's whole result for each change, so a larger one restarts from the cursor. */
+const MAX_LISTENER_RESULT_SIZE = 100;
+
 const RETENTION_MS: Partial<Record<ReplicatedCollection, number>> = {
   receipts: ALERT_RETENTION_MS,
   warnings: ALERT_RETENTION_MS,
@@ -90,14 +93,20 @@ export function startReplication(
       const removedIds = removableIds.filter((id) => !ids.has(id));
       removableIds = isOwnedCollection(collection) ? [] : [...ids];
       await replica.receive(collection, records, removedIds).catch(logError);
-      if (subscriptions.has(key))
-        await replica.advanceCursor(
-          scope,
-          records.reduce(
-            (newest, record) => Math.max(newest, getSyncedAt(record) ?? 0),
-            0,
-          ),
-        );
+      if (!subscriptions.has(key)) return;
+
+      const nextCursor = records.reduce(
+        (newest, record) => Math.max(newest, getSyncedAt(record) ?? 0),
+        0,
+      );
+      await replica.advanceCursor(scope, nextCursor);
+      const canNarrow =
+        ids.size > MAX_LISTENER_RESULT_SIZE &&
+        nextCursor - cursor > 2 * CURSOR_OVERLAP_MS;
+      if (canNarrow && subscriptions.get(key)?.unsubscribe === unsubscribe) {
+        unsubscribe();
+        subscribeToScope(scope);
+      }
     }
 
     const unsubscribe = services.records.subscribe(

@@ -18,7 +18,7 @@ const POST_INTERVAL_MS = 20 * SECOND_MS;
 /** The default MTU, less its header. */
 const NOTIFICATION_LENGTH = 20;
 
-export interface ScriptedWifiOptions {
+interface ScriptedWifiOptions {
   networks: { ssid: string; rssi: number; password: string }[];
   /** Resolves with the HTTP status. */
   postReading: (url: string, token: string, body: string) => Promise<number>;

@@ -24,7 +24,7 @@ function readFloat16(view: DataView): number {
 }
 
 /** How firmware encodes particulates. Each `read` returns µg/m³. Only `sfloat-kg` is standard. */
-export const PARTICULATE_ENCODINGS = {
+const PARTICULATE_ENCODINGS = {
   "sfloat-kg": {
     byteLength: 2,
     read: (view: DataView) => readSfloat(view) * MICROGRAMS_PER_KILOGRAM,
