@@ -1,9 +1,10 @@
-const { name, slug } = require("../app.json").expo;
+const { name, slug, updates } = require("../app.json").expo;
 
 module.exports = {
   name,
   slug,
   platforms: ["web"],
+  updates,
   web: {
     bundler: "metro",
     output: "single",

@@ -71,7 +71,7 @@ export function SendWarningScreen({
   }
 
   return (
-    <Screen caption="Sounds an alarm for every member" title="Warn the crew">
+    <Screen caption="Alarms every member" title="Warn the crew">
       <ScrollBody>
         {params && (
           <Notice

@@ -93,7 +93,7 @@ export function SensorDetailScreen({
         <View className="flex-row gap-2">
           <Button
             label="Export CSV"
-            icon="tray-arrow-up"
+
             variant="secondary"
             onPress={() => navigation.navigate("Export", { sensorId })}
             className="shrink grow"

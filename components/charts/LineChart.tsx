@@ -18,6 +18,7 @@ const MARGIN = { left: 34, right: 4, top: 8, bottom: 22 };
 const PLOT_HEIGHT = 140;
 export const CHART_HEIGHT = PLOT_HEIGHT + MARGIN.top + MARGIN.bottom;
 const MAX_TOUCH_DISTANCE = 12;
+const TIME_TICK_SPACING = 80;
 const TIME_LABEL_HALF_WIDTH = 14;
 
 /** Dashes lengthen with the level, so that the lines differ without colour. */
@@ -116,7 +117,7 @@ export function LineChart({
               </G>
             ))}
             {xScale
-              .ticks(4)
+              .ticks(Math.floor(plotWidth / TIME_TICK_SPACING))
               .filter(
                 (tick) => xScale(tick) < plotWidth - TIME_LABEL_HALF_WIDTH,
               )

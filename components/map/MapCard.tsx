@@ -10,7 +10,7 @@ export function MapCard({
   return (
     <View
       pointerEvents="box-none"
-      className="absolute inset-0 items-center justify-end px-3 pb-9 pt-3"
+      className="absolute inset-0 items-center justify-end px-3 pb-9 pt-36"
     >
       <View
         role="region"

@@ -15,7 +15,7 @@ import { Notice } from "../ui/Notice";
 import { Sheet } from "../ui/Sheet";
 import { Text } from "../ui/Text";
 
-export type CategoryChoices = Record<FeatureKind, FeatureCategory>;
+type CategoryChoices = Record<FeatureKind, FeatureCategory>;
 
 /** An unknown outline must never become a safety zone by default. */
 const DEFAULT_CATEGORIES: CategoryChoices = {

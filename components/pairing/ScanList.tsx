@@ -9,6 +9,7 @@ import { ErrorMessage } from "../ui/ErrorMessage";
 import { ListRow } from "../ui/ListRow";
 import { Skeleton } from "../ui/Skeleton";
 import { Text } from "../ui/Text";
+import { Touchable } from "../ui/Touchable";
 import { BluetoothPrompt } from "./BluetoothPrompt";
 import { SignalBars } from "./SignalBars";
 
@@ -34,13 +35,18 @@ export function ScanList({
         const { label, measures } = SENSOR_PROFILES[device.profileId];
         return (
           <Card key={device.peripheralId}>
-            <ListRow
-              icon="bluetooth"
-              title={device.name}
-              subtitle={`${label}. ${measures}. ${describeLockedStreaming(device.transport === "connection")}`}
-              trailing={<SignalBars rssi={rssi} />}
-              onPress={() => onSelect(device)}
-            />
+            <Touchable className="gap-2" onPress={() => onSelect(device)}>
+              <ListRow
+                icon="bluetooth"
+                title={device.name}
+                subtitle={label}
+                trailing={<SignalBars rssi={rssi} />}
+              />
+              <Text variant="detail" color="muted">
+                {measures}.{" "}
+                {describeLockedStreaming(device.transport === "connection")}
+              </Text>
+            </Touchable>
           </Card>
         );
       })}

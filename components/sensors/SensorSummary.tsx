@@ -67,7 +67,7 @@ export const SensorSummary = memo(function SensorSummary({
       {(isCurrent || status === "stale") && (
         <>
           <Divider />
-          <View className="flex-row">
+          <View className="flex-row flex-wrap justify-between gap-x-2">
             <Stat
               label={
                 fromDeg === undefined
@@ -77,28 +77,24 @@ export const SensorSummary = memo(function SensorSummary({
               value={values.windSpeedMs}
               unit={speed}
               isMuted={!isCurrent}
-              className="w-[31%]"
             />
             <Stat
               label="Temp"
               value={values.tempC}
               unit={temperature}
               isMuted={!isCurrent}
-              className="w-[25%]"
             />
             <Stat
               label="RH"
               value={values.rhPct}
               unit={percent}
               isMuted={!isCurrent}
-              className="w-[20%]"
             />
             <Stat
               label="PIG"
               value={indices?.pigPct}
               unit={percent}
               isMuted={!isCurrent}
-              className="w-[24%]"
             />
           </View>
         </>

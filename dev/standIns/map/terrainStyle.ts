@@ -31,11 +31,13 @@ const contourManager = new contour.LocalDemManager({
   }),
 });
 
-addProtocol("dem", async ({ url }) => ({
-  data: await createImageBitmap(
-    encodeTerrarium(await loadHeights(getTileKey(url))),
-  ),
-}));
+addProtocol("dem", async ({ url }) => {
+  // MapLibre's colour relief throws on a missing tile, so one is drawn as blank ground at height 0.
+  const heights = await loadHeights(getTileKey(url)).catch(
+    () => new Float32Array(TILE_SIZE * TILE_SIZE),
+  );
+  return { data: await createImageBitmap(encodeTerrarium(heights)) };
+});
 
 addProtocol("contour", async ({ url }, abortController) => {
   const [zoom = 0, x = 0, y = 0] = getTileKey(url).split("/").map(Number);
@@ -81,6 +83,8 @@ export const TERRAIN_STYLE: StyleSpecification = {
           "interpolate",
           ["linear"],
           ["elevation"],
+          0,
+          MAP_COLORS.background,
           900,
           "#C9DDB4",
           1300,
