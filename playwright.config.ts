@@ -7,7 +7,9 @@ export default defineConfig({
   outputDir: "test-results/e2e",
   timeout: 180_000,
   expect: { timeout: 20_000 },
-  workers: "50%",
+  // Most of a test is waiting, so two workers also pay on two cores.
+  workers: 2,
+  fullyParallel: true,
   forbidOnly: true,
   reporter: [["list"], ["json", { outputFile: "test-results/e2e.json" }]],
   use: {

@@ -1,3 +1,5 @@
+import { NavigationContainer } from "@react-navigation/native";
+import { MapView, ShapeSource } from "@rnmapbox/maps";
 import {
   act,
   configure,
@@ -7,8 +9,6 @@ import {
 } from "@testing-library/react-native";
 import { Profiler } from "react";
 import { Provider } from "react-redux";
-import { NavigationContainer } from "@react-navigation/native";
-import { MapView, ShapeSource } from "@rnmapbox/maps";
 import { App } from "@/app/app";
 import { SensorSummary } from "@/components/sensors/SensorSummary";
 import { MAP_IMAGES } from "@/constants/map/mapImages";

@@ -1,12 +1,12 @@
 import { randomUUID } from "node:crypto";
 import { MINUTE_MS } from "@/domain/time";
+import { pushWarning } from "@/functions/alerts/pushAlerts";
 import { checkSilence } from "@/functions/sensors/checkSilence";
 import { server, serverContext } from "../emulator/createCrew";
 import { createServerActions } from "../emulator/serverActions";
 import { buildOwnedFields } from "../support/records";
 import { waitUntil } from "../support/waitUntil";
 import { createSensorFixture } from "./sensorFixture";
-import { pushWarning } from "@/functions/alerts/pushAlerts";
 
 let fixture;
 let now;

@@ -5,6 +5,7 @@ import { DEV_PASSWORD } from "@/dev/logins";
 import type {} from "@/dev/simulator/exposeSimulator";
 import type { SimulatorState } from "@/dev/simulator/simulatorState";
 import type { ReadingValues } from "@/domain/readings/reading";
+import { SECOND_MS } from "@/domain/time";
 import { APP_URL } from "../../emulator/addresses";
 import { MapProbe } from "./MapProbe";
 
@@ -84,14 +85,29 @@ export class Phone {
     return this.page.getByRole(role, { name, exact: true }).click();
   }
 
+  pressSheetButton(name: string) {
+    return this.sheet.getByRole("button", { name, exact: true }).click();
+  }
+
   async fillFields(values: Record<string, string>) {
     for (const [name, value] of Object.entries(values))
       await this.getField(name).fill(value);
   }
 
+  finishAnimations() {
+    return this.page.evaluate(() =>
+      document
+        .getAnimations()
+        .filter((animation) => animation instanceof CSSTransition)
+        .forEach((transition) => transition.finish()),
+    );
+  }
+
   async openMenuItem(title: string) {
     await this.pressButton(/^Menu/);
+    await this.finishAnimations();
     await this.pressButton(new RegExp(`^${title}( \\d+)?$`));
+    await this.finishAnimations();
   }
 
   expectScreen(title: string) {
@@ -139,6 +155,16 @@ export class Phone {
     return this.updateSimulator({ script: "manual", manualValues });
   }
 
+  async emitWindSpeeds(...speedsMs: number[]) {
+    for (const windSpeedMs of speedsMs) {
+      await this.page.waitForTimeout(SECOND_MS);
+      await this.page.evaluate(
+        (values) => window.simulator.emitReading(values),
+        { windSpeedMs },
+      );
+    }
+  }
+
   async signIn(email: string) {
     await this.fillFields({ "E-mail": email, Password: DEV_PASSWORD });
     await this.pressButton("Sign in");
@@ -166,6 +192,11 @@ export class Phone {
     await this.expectScreen(name);
   }
 
+  async openSensor(name: string) {
+    await this.pressButton("Sensors");
+    await this.pressButton(new RegExp(`^${name}`));
+  }
+
   async drawFireline() {
     await this.pressButton("Draw");
     await this.expectScreen("Fireline");
@@ -178,6 +209,18 @@ export class Phone {
     await this.pressButton("Add reading");
     await this.chooseOption(type);
     await this.pressButton("Save reading");
+  }
+
+  async chooseFile(name: string, text: string) {
+    const [chooser] = await Promise.all([
+      this.page.waitForEvent("filechooser"),
+      this.pressButton("Choose a file"),
+    ]);
+    await chooser.setFiles({
+      name,
+      mimeType: "text/plain",
+      buffer: Buffer.from(text),
+    });
   }
 
   async readDownload(buttonName: string | RegExp) {
