@@ -45,6 +45,8 @@ const createNativeProject = (platform) => ({
 
 module.exports = {
   testTimeout: 120_000,
+  // Simulated phones and Firestore clients retry for ever, as they do in the app.
+  forceExit: true,
   projects: [
     createNodeProject("logic", ["domain", "store"]),
     createNodeProject("server", ["server"]),
