@@ -12,6 +12,7 @@ import {
   removeDeletedUser,
 } from "./accounts/accountOperations";
 import { recordFirstReceipt, recordReceipt } from "./alerts/firstReceipt";
+import { pushWarning } from "./alerts/pushAlerts";
 import { handleApiRequest } from "./api/handleApiRequest";
 import { createServerContext } from "./createServerContext";
 import { OVERLAY_PROVIDERS, refreshOverlay } from "./overlays/refreshOverlay";
@@ -19,7 +20,6 @@ import { handlePublicRequest } from "./publicPage/handlePublicRequest";
 import { checkSilence } from "./sensors/checkSilence";
 import { handleIngestRequest } from "./sensors/handleIngestRequest";
 import type { ServerDependencies } from "./ServerContext";
-import { pushWarning } from "./alerts/pushAlerts";
 
 export function createFunctions(dependencies: ServerDependencies) {
   const getContext = once(() => createServerContext(dependencies));

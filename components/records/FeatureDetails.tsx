@@ -17,13 +17,13 @@ import { useUnits } from "@/hooks/useUnits";
 import { MapSymbol } from "../map/MapSymbol";
 import { SyncStatePill } from "../sync/SyncStatePill";
 import { Button } from "../ui/Button";
+import { useConfirm } from "../ui/ConfirmSheet";
 import { IconButton } from "../ui/IconButton";
 import { ListRow } from "../ui/ListRow";
 import { Text } from "../ui/Text";
 import { FlagPill } from "./FlagPill";
 import { FlagSheet } from "./FlagSheet";
 import { RecordActions } from "./RecordActions";
-import { useConfirm } from "../ui/ConfirmSheet";
 
 function FlagDetails({ flag }: { flag: Flag }) {
   const { authorName, isOwn, isFromPartner, syncState, deleteRecord } =

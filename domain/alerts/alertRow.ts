@@ -1,5 +1,6 @@
 import { groupBy, sumBy } from "es-toolkit";
 import { compareByTime } from "../readings/reading";
+import { SAME_SAMPLE_TOLERANCE_MS } from "../sensors/sensorStatus";
 import { MINUTE_MS } from "../time";
 import { OPEN_ENDED, type Alert } from "./alert";
 import {
@@ -10,7 +11,6 @@ import {
 import { getExpiresAt, type CrewWarning } from "./crewWarning";
 import { getLevelRank } from "./levels";
 import { getSubjectKey } from "./receipt";
-import { SAME_SAMPLE_TOLERANCE_MS } from "../sensors/sensorStatus";
 
 export const SAME_ALARM_WINDOW_MS = 5 * MINUTE_MS;
 

@@ -1,6 +1,6 @@
-import type { PacketValues } from "./profiles/sensorProfile";
 import { READING_FIELDS } from "../readings/reading";
 import { MINUTE_MS } from "../time";
+import type { PacketValues } from "./profiles/sensorProfile";
 
 const MAX_UNCHANGED_MS = 2 * MINUTE_MS;
 

@@ -9,6 +9,7 @@ import {
   type FeatureCategory,
   type FeatureKind,
 } from "../features/categories";
+import type { FlagKind } from "../features/flag";
 import {
   MAX_FEATURE_POSITIONS,
   type FeatureContent,
@@ -23,7 +24,6 @@ import { COORDINATE_DECIMALS } from "../geo/position";
 import { MAX_NOTE_LENGTH } from "../schemas";
 import { formatCount, truncateText } from "../text";
 import type { SourceItem } from "./sourceItem";
-import type { FlagKind } from "../features/flag";
 
 const COORDINATE_SCALE = 10 ** COORDINATE_DECIMALS;
 

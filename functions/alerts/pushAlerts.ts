@@ -1,3 +1,5 @@
+import { withTimeout } from "es-toolkit";
+import { logger } from "firebase-functions";
 import { trimEvents, type Alert } from "@/domain/alerts/alert";
 import {
   type AlertRow,
@@ -10,8 +12,6 @@ import { crewWarningSchema, getExpiresAt } from "@/domain/alerts/crewWarning";
 import type { PushPayload } from "@/domain/api/pushMessage";
 import { SECOND_MS } from "@/domain/time";
 import type { ServerContext } from "../ServerContext";
-import { withTimeout } from "es-toolkit";
-import { logger } from "firebase-functions";
 
 const PUSH_TIMEOUT_MS = 3 * SECOND_MS;
 const PUSHED_EVENT_COUNT = 4;

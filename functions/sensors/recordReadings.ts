@@ -1,4 +1,5 @@
 import { groupBy, isEqual, uniq } from "es-toolkit";
+import { isRaisingEvent } from "@/domain/alerts/alertEvent";
 import {
   chainEvaluation,
   evaluateReadings,
@@ -25,7 +26,6 @@ import {
 import { getNextVersion } from "@/domain/sync/versions";
 import { DAY_MS, floorToInterval, HOUR_MS, SECOND_MS } from "@/domain/time";
 import type { SensorState } from "./sensorState";
-import { isRaisingEvent } from "@/domain/alerts/alertEvent";
 
 export const WIFI_SOURCE_ID = "wifi";
 

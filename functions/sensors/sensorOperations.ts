@@ -22,8 +22,8 @@ import {
 } from "./recordReadings";
 import { requireOwnSensor } from "./requireOwnSensor";
 import { createSensorKey } from "./sensorKeys";
-import { updateSensor } from "./updateSensor";
 import { applyCommandToState } from "./sensorState";
+import { updateSensor } from "./updateSensor";
 
 function assertCanManage(
   membership: Membership,

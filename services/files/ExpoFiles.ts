@@ -2,8 +2,8 @@ import { getDocumentAsync } from "expo-document-picker";
 import { Directory, File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 import { Share } from "react-native";
-import type { Files } from "./Files";
 import { logError } from "@/domain/errors";
+import type { Files } from "./Files";
 
 const EXPORT_DIRECTORY_NAME = "exports";
 /** Where expo-document-picker puts its copies. */

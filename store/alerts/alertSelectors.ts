@@ -29,10 +29,10 @@ import {
   memoizeByFirstArgument,
   SHALLOW_EQUAL_RESULT,
 } from "../runtime/memoize";
+import { selectUserId } from "../session/sessionSlice";
 import { selectEntriesById } from "../sync/outboxSlice";
 import { selectReceiptsById, selectWarningsById } from "../sync/syncSelectors";
 import { selectLocalAlertsById } from "./localAlertsSlice";
-import { selectUserId } from "../session/sessionSlice";
 
 const getAlertRow = memoizeByFirstArgument(buildAlertRow);
 const getWarningRow = memoizeByFirstArgument(buildWarningRow);

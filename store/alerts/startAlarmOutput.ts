@@ -14,9 +14,9 @@ import type { SoundName } from "@/services/sound/AlarmSound";
 import { selectNow } from "../device/deviceSlice";
 import { selectIsAlertSoundOn } from "../device/preferencesSlice";
 import { selectUnits } from "../org/orgSelectors";
+import type { RootState } from "../rootReducer";
 import type { AppContext } from "../runtime/context";
 import { selectUnacknowledgedRows } from "./alertSelectors";
-import type { RootState } from "../rootReducer";
 
 const REPEAT_INTERVALS_MS: Record<
   AlertLevel,

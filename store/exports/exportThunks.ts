@@ -20,12 +20,12 @@ import {
   selectOrgFeatures,
   selectOrgFieldReadings,
 } from "../map/featureSelectors";
+import { selectIsMapLoaded } from "../map/mapSources";
 import { selectMemberNameLookup, selectOrgName } from "../org/orgSelectors";
+import type { RootState } from "../rootReducer";
 import type { AppThunk } from "../runtime/context";
 import { fetchHistory } from "../sensors/historyThunks";
 import { selectOwnSensors } from "../sensors/sensorSelectors";
-import { selectIsMapLoaded } from "../map/mapSources";
-import type { RootState } from "../rootReducer";
 import { selectIsDisconnected } from "../sync/connectionSlice";
 
 const FETCH_SPAN_MS = 5 * DAY_MS;

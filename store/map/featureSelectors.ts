@@ -5,9 +5,11 @@ import {
   type FlagKind,
 } from "@/domain/features/flag";
 import { getLogTime, type LogEntry } from "@/domain/map/logEntry";
+import type { MapLayerToggle } from "@/domain/preferences";
 import type { OwnedRecord } from "@/domain/sync/ownedRecord";
 import { HOUR_MS } from "@/domain/time";
 import type { ById } from "@/domain/types";
+import { selectHiddenLayers } from "../device/preferencesSlice";
 import { selectActiveOrgId } from "../org/orgSelectors";
 import type { RootState } from "../rootReducer";
 import { createSelector, SHALLOW_EQUAL_RESULT } from "../runtime/memoize";
@@ -17,8 +19,6 @@ import {
   selectFieldReadingsById,
   selectFlagsById,
 } from "../sync/syncSelectors";
-import type { MapLayerToggle } from "@/domain/preferences";
-import { selectHiddenLayers } from "../device/preferencesSlice";
 
 const MAX_COMPARISON_AGE_MS = 12 * HOUR_MS;
 

@@ -1,6 +1,7 @@
 import { delay, noop } from "es-toolkit";
 import { supportsWifiSetup } from "@/domain/bluetooth/cloudLink";
 import { getSerialHardwareId } from "@/domain/bluetooth/deviceInformation";
+import { createFrozenDetector } from "@/domain/bluetooth/frozenDetector";
 import { findCharacteristic } from "@/domain/bluetooth/gatt";
 import { SENSOR_PROFILES } from "@/domain/bluetooth/profiles/registry";
 import { createRepeatFilter } from "@/domain/bluetooth/repeatFilter";
@@ -11,7 +12,6 @@ import type { AppContext } from "../runtime/context";
 import { runEvery } from "../runtime/observe";
 import type { LinkOptions, SensorLink } from "./SensorLink";
 import { readDeviceInformation, streamChannels } from "./streamChannels";
-import { createFrozenDetector } from "@/domain/bluetooth/frozenDetector";
 
 /** The first retries use no timer, because a locked phone may not run one. */
 const IMMEDIATE_RETRY_COUNT = 3;

@@ -4,7 +4,6 @@ import { combineUnsubscribes } from "@/domain/emitter";
 import { logUnlessUnreachable, RequestRefusedError } from "@/domain/errors";
 import { encodeReadings, type StoredReading } from "@/domain/readings/history";
 import { MINUTE_MS, SECOND_MS } from "@/domain/time";
-
 import type { OrgContext } from "../runtime/context";
 import { runEvery } from "../runtime/observe";
 import {

@@ -1,4 +1,5 @@
 import { omitBy } from "es-toolkit";
+import { shiftAlertTimes } from "@/domain/alerts/alert";
 import { closeAllAlerts } from "@/domain/alerts/closeAlerts";
 import {
   chainEvaluation,
@@ -17,6 +18,7 @@ import {
 } from "@/domain/readings/reading";
 import { getEvaluatorConfig, type Sensor } from "@/domain/sensors/sensor";
 import { SECOND_MS } from "@/domain/time";
+import { selectLocalAlertsById } from "../alerts/localAlertsSlice";
 import { selectNow } from "../device/deviceSlice";
 import { advanceClock } from "../device/startDeviceTracking";
 import type { OrgContext } from "../runtime/context";
@@ -26,8 +28,6 @@ import type { Relay } from "./Relay";
 import { selectSensorDocuments } from "./sensorSelectors";
 import { startSilenceDetector } from "./SilenceDetector";
 import { startAlertClosing } from "./startAlertClosing";
-import { shiftAlertTimes } from "@/domain/alerts/alert";
-import { selectLocalAlertsById } from "../alerts/localAlertsSlice";
 
 const SAVE_INTERVAL_MS = 10 * SECOND_MS;
 const MAX_TICK_DELAY_MS = 1.5 * SECOND_MS;

@@ -9,7 +9,9 @@ import {
   SAME_SAMPLE_TOLERANCE_MS,
 } from "@/domain/sensors/sensorStatus";
 import { SECOND_MS } from "@/domain/time";
+import { announceOutage } from "../alerts/announceOutage";
 import { selectIsForeground, selectNow } from "../device/deviceSlice";
+import { selectActiveOrgId } from "../org/orgSelectors";
 import {
   selectLinks,
   selectPairings,
@@ -18,8 +20,6 @@ import {
 import type { OrgContext } from "../runtime/context";
 import type { MonitorState } from "./MonitorState";
 import { selectActivePairings, selectSensor } from "./sensorSelectors";
-import { announceOutage } from "../alerts/announceOutage";
-import { selectActiveOrgId } from "../org/orgSelectors";
 
 /** Long enough for a dropped link to reconnect by itself. */
 const RECONNECT_GRACE_MS = 10 * SECOND_MS;

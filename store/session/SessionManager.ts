@@ -2,12 +2,12 @@ import type { Account } from "@/domain/accounts/account";
 import { createTaskQueue } from "@/domain/concurrency";
 import { logError, UserFacingError } from "@/domain/errors";
 import type { Unsubscribe } from "@/domain/types";
+import { announceOutage } from "../alerts/announceOutage";
 import { preferencesChanged } from "../device/preferencesSlice";
 import { advanceClock } from "../device/startDeviceTracking";
 import type { AppContext } from "../runtime/context";
 import { signedOut, storageFailed } from "./sessionSlice";
 import { startUserRuntime, type UserRuntime } from "./startUserRuntime";
-import { announceOutage } from "../alerts/announceOutage";
 
 /** Opens and closes the signed-in user's runtime. It never waits for the network. */
 export function createSessionManager(context: AppContext) {

@@ -3,6 +3,7 @@ import type { Account } from "@/domain/accounts/account";
 import { createTaskQueue } from "@/domain/concurrency";
 import { combineUnsubscribes } from "@/domain/emitter";
 import { UserFacingError } from "@/domain/errors";
+import { announceOutage } from "../alerts/announceOutage";
 import { selectActiveOrgId, selectMembership } from "../org/orgSelectors";
 import type { AppContext, UserContext } from "../runtime/context";
 import { startConnectionMonitor } from "../sync/ConnectionMonitor";
@@ -12,7 +13,6 @@ import { loadReplica } from "../sync/Replica";
 import { startReplication } from "../sync/startReplication";
 import { orgClosed, signedIn } from "./sessionSlice";
 import { startOrgRuntime, type OrgRuntime } from "./startOrgRuntime";
-import { announceOutage } from "../alerts/announceOutage";
 
 async function createUserContext(
   context: AppContext,

@@ -1,4 +1,5 @@
 import { RequestRefusedError } from "@/domain/errors";
+import type { SensorCommand } from "@/domain/sensors/sensorCommand";
 import type {
   CommandEntry,
   ProfileEntry,
@@ -9,7 +10,6 @@ import type { UserContext } from "../runtime/context";
 import type { Outbox } from "./Outbox";
 import { selectEntriesById } from "./outboxSlice";
 import type { Replica } from "./Replica";
-import type { SensorCommand } from "@/domain/sensors/sensorCommand";
 
 export interface SenderContext extends UserContext {
   outbox: Outbox;
