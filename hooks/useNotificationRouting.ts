@@ -5,6 +5,7 @@ import { WEATHER_REMINDER_ID } from "@/store/device/deviceThunks";
 import { useAppStore } from "./useAppStore";
 import { useEditors } from "./useRecords";
 import { useServices } from "./useServices";
+import { FALLBACK_NOTIFICATION } from "@/store/alerts/startAlarmOutput";
 
 /** Opens the screen that a tapped notification or push message is about. */
 export function useNotificationRouting(): void {
@@ -17,6 +18,7 @@ export function useNotificationRouting(): void {
     if (id === WEATHER_REMINDER_ID) openReading();
     else if (selectAlertRow(store.getState(), id))
       navigation.navigate("AlertDetail", { alertId: id });
+    else if (id === FALLBACK_NOTIFICATION.id) navigation.navigate("Alerts");
     else navigation.navigate("AlarmCheck");
   });
 

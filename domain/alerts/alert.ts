@@ -11,7 +11,7 @@ import {
 } from "./alertEvent";
 import { ALERT_LEVELS, alertLevelSchema } from "./levels";
 
-const MAX_RECENT_EVENTS = 30;
+export const MAX_RECENT_EVENTS = 30;
 /** The `activeUntil` of an open alert, which sorts it before every cleared one. */
 export const OPEN_ENDED = Number.MAX_SAFE_INTEGER;
 /** How long a phone keeps receipts, crew warnings and its own cleared alerts. */

@@ -2,7 +2,7 @@ import { groupBy, sumBy } from "es-toolkit";
 import { compareByTime } from "../readings/reading";
 import { SAME_SAMPLE_TOLERANCE_MS } from "../sensors/sensorStatus";
 import { MINUTE_MS } from "../time";
-import { OPEN_ENDED, type Alert } from "./alert";
+import { MAX_RECENT_EVENTS, OPEN_ENDED, type Alert } from "./alert";
 import {
   isRaisingEvent,
   type AlertMetric,
@@ -83,6 +83,10 @@ function mergeEvents(alerts: AlertGroup): TimelineEvent[] {
         ts: event.ts,
         event,
         isLocal,
+        // This side's copies of earlier events may have been trimmed, so those events await none.
+        completeSince:
+          Math.min(event.ts, events.at(-MAX_RECENT_EVENTS)?.ts ?? 0) -
+          SAME_SAMPLE_TOLERANCE_MS,
         matchedLevels: new Set<string>(),
       })),
     )
@@ -90,7 +94,7 @@ function mergeEvents(alerts: AlertGroup): TimelineEvent[] {
   const kept: typeof entries = [];
   let alignedTs = 0;
   for (const [index, entry] of entries.entries()) {
-    // Once both sides record one sample, no earlier event still awaits its copy, which trimming may have removed.
+    // Once both sides record one sample, no earlier event still awaits its copy.
     const next = entries[index + 1];
     if (
       next?.event.event === entry.event.event &&
@@ -101,7 +105,7 @@ function mergeEvents(alerts: AlertGroup): TimelineEvent[] {
 
     const original = kept.findLast(
       ({ event, isLocal, matchedLevels }) =>
-        event.ts >= alignedTs &&
+        event.ts >= Math.max(alignedTs, entry.completeSince) &&
         isLocal !== entry.isLocal &&
         !matchedLevels.has(entry.event.level) &&
         isDuplicateEvent(entry.event, event),

@@ -128,12 +128,15 @@ export function listMemberResponses(
   members: readonly Membership[],
   receipts: readonly Receipt[] = [],
 ): MemberResponse[] {
-  const alarms = row.events.filter((event) => event.sound === "alarm");
-  const alarm = alarms.at(-1) ?? row.lastRaise;
+  const alarm =
+    row.events.findLast((event) => event.sound === "alarm") ?? row.lastRaise;
+  const previousRaise = row.events.findLast(
+    (event) => isRaisingEvent(event) && event.ts < alarm.ts,
+  );
   // A member's own phone can raise its copy of the alarm first, and the receipt then has that time.
   const toleranceMs = Math.min(
     SAME_ALARM_WINDOW_MS,
-    (alarm.ts - (alarms.at(-2)?.ts ?? -Infinity)) / 2,
+    (alarm.ts - (previousRaise?.ts ?? -Infinity)) / 2,
   );
   const covering = receipts.filter((receipt) =>
     acknowledgesEvent(receipt, { ...alarm, ts: alarm.ts - toleranceMs }),

@@ -26,8 +26,11 @@ function closeMetrics(
     if (!alert || !last) continue;
     const ts = Math.max(now, last.ts);
     // Held levels are forgotten, so the next crossing opens a new alert with a full
-    // alarm. Readings from before `ts` that are still in transit only fill the history.
-    nextMetrics[metric] = { ...INITIAL_METRIC_STATE, last: { ...last, ts } };
+    // alarm. After a pack-up, readings that are still in transit only fill the history.
+    nextMetrics[metric] = {
+      ...INITIAL_METRIC_STATE,
+      last: reason === "packedUp" ? { ...last, ts } : last,
+    };
     events.push({
       ...alert,
       metric,

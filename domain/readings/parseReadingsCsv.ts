@@ -48,7 +48,9 @@ function parseNumberCell(
 }
 
 /** Reads a CSV with a `ts` column and reading fields, and returns it in time order. */
-export function parseReadingsCsv(text: string): Reading[] {
+export function parseReadingsCsv(fileText: string): Reading[] {
+  // Joined logs mix line ends, and Papa Parse takes one kind.
+  const text = fileText.replace(/\r\n?/g, "\n");
   const { delimiter } = Papa.parse(text, {
     preview: 20,
     skipEmptyLines: "greedy",

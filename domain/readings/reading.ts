@@ -64,10 +64,10 @@ export function hasWeatherValue(values: ReadingValues): boolean {
   );
 }
 
-export function applyNorthOffset(
-  reading: Reading,
+export function applyNorthOffset<Values extends ReadingValues>(
+  reading: Values,
   northOffsetDeg: number,
-): Reading {
+): Values {
   if (reading.windDirDeg === undefined) return reading;
   return {
     ...reading,

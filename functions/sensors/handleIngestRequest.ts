@@ -1,5 +1,4 @@
 import type { Request } from "firebase-functions/v2/https";
-import { applyNorthOffset } from "@/domain/readings/reading";
 import { MINUTE_MS, SECOND_MS } from "@/domain/time";
 import { countEvent } from "../rateLimit";
 import type { HttpResponse, ServerContext } from "../ServerContext";
@@ -81,7 +80,7 @@ export async function ingestReadings(
           now,
           sourceId: WIFI_SOURCE_ID,
           readings: readings.map((reading) => ({
-            ...applyNorthOffset(reading, sensor.northOffsetDeg),
+            ...reading,
             source: "cloud",
           })),
         },

@@ -16,7 +16,7 @@ import {
   getLastSeenAt,
   mergeLatestValues,
 } from "@/domain/readings/latestValues";
-import { hasWeatherValue } from "@/domain/readings/reading";
+import { applyNorthOffset, hasWeatherValue } from "@/domain/readings/reading";
 import { mergeByTimestamp, thinReadings } from "@/domain/readings/thinning";
 import { getEvaluatorConfig, type Sensor } from "@/domain/sensors/sensor";
 import {
@@ -120,7 +120,9 @@ export function recordReadings(
   state: SensorState,
   { sensor, sourceId, relayedBy, now, ...delivery }: Delivery,
 ): Partial<SensorState> {
-  const readings = mergeByTimestamp(delivery.readings);
+  const readings = mergeByTimestamp(delivery.readings).map((reading) =>
+    applyNorthOffset(reading, sensor.northOffsetDeg),
+  );
   const latest = readings.reduce(mergeLatestValues, sensor.latest);
   const lastSeenAt = getLastSeenAt(latest);
   const hasNewerReading = lastSeenAt !== sensor.lastSeenAt;

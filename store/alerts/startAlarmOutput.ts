@@ -27,16 +27,16 @@ const REPEAT_INTERVALS_MS: Record<
   emergency: { inApp: 3 * SECOND_MS, notification: 8 * SECOND_MS },
 };
 
+const isRinging = ({ attention }: PersonalAlertRow) => attention === "ringing";
+
 const selectRingingRow = (state: RootState) =>
-  selectUnacknowledgedRows(state).find(
-    ({ attention }) => attention === "ringing",
-  );
+  selectUnacknowledgedRows(state).find(isRinging);
 
 /** An older tone, seen after a restart or a gap in signal, is not played. */
 const MAX_TONE_AGE_MS = 5 * MINUTE_MS;
 
 /** Each repost postpones this copy, so the system repeats the alarm only once the app has stopped running. */
-const FALLBACK_NOTIFICATION = {
+export const FALLBACK_NOTIFICATION = {
   id: "unacknowledged-alarm",
   schedule: { delayMs: 90 * SECOND_MS, repeats: true },
 };
@@ -65,26 +65,31 @@ export function startAlarmOutput({
     lastRungAt = serverClock.getTime();
   }
 
-  function postNotification(row: PersonalAlertRow, soundName: SoundName) {
-    const { level } = row.headlineEvent;
+  function buildNotification(row: PersonalAlertRow, soundName: SoundName) {
     const units = selectUnits(getState());
-    lastNotifiedAt = serverClock.getTime();
-    notifiedRowIds.add(row.id);
-    const notification = {
+    return {
       id: row.id,
       title: formatNotificationTitle(row, row.headlineEvent, units),
-      body: `${row.sourceName}. ${formatAlertBody(row, units, lastNotifiedAt)}`,
-      sound: isAudible(level) ? soundName : undefined,
+      body: `${row.sourceName}. ${formatAlertBody(row, units, serverClock.getTime())}`,
+      sound: isAudible(row.headlineEvent.level) ? soundName : undefined,
     };
-    notifier.post(notification).catch(logError);
-    if (row === selectRingingRow(getState()))
-      notifier
-        .post({ ...notification, ...FALLBACK_NOTIFICATION })
-        .catch(logError);
   }
 
-  function cancelFallback() {
-    notifier.cancel(FALLBACK_NOTIFICATION.id).catch(logError);
+  function postNotification(row: PersonalAlertRow, soundName: SoundName) {
+    lastNotifiedAt = serverClock.getTime();
+    notifiedRowIds.add(row.id);
+    notifier.post(buildNotification(row, soundName)).catch(logError);
+    if (row === selectRingingRow(getState())) setFallback(row);
+  }
+
+  function setFallback(row: PersonalAlertRow | undefined) {
+    const request = row
+      ? notifier.post({
+          ...buildNotification(row, row.headlineEvent.level),
+          ...FALLBACK_NOTIFICATION,
+        })
+      : notifier.cancel(FALLBACK_NOTIFICATION.id);
+    request.catch(logError);
   }
 
   /** True once for each raise, whichever side's copy of it the row holds. */
@@ -123,7 +128,7 @@ export function startAlarmOutput({
         (row.lastRaise.sound === "alarm" || !notifiedRowIds.has(row.id)),
     );
     const previousLevel = ringingLevel;
-    ringingLevel = selectRingingRow(getState())?.headlineEvent.level;
+    ringingLevel = rows.find(isRinging)?.headlineEvent.level;
 
     if (
       ringingLevel &&
@@ -166,11 +171,8 @@ export function startAlarmOutput({
       () => ringingLevel && ringAlarm(ringingLevel),
       { skipInitial: true },
     ),
-    observe(
-      (state) => selectRingingRow(state) === undefined,
-      (isQuiet) => (isQuiet ? cancelFallback() : undefined),
-    ),
+    observe(selectRingingRow, setFallback),
     () => updateOutput([]),
-    cancelFallback,
+    () => setFallback(undefined),
   ]);
 }

@@ -81,10 +81,8 @@ export function startSensorMonitor(
     if (!sensor || Object.keys(values).length === 0) return;
 
     const ts = stampValues(sensor, values);
-    const reading = applyNorthOffset(
-      sanitizeReading(ts, values) ?? { ts },
-      sensor.northOffsetDeg,
-    );
+    const rawReading = sanitizeReading(ts, values) ?? { ts };
+    const reading = applyNorthOffset(rawReading, sensor.northOffsetDeg);
     const monitored = monitorState.getSensor(sensor);
     let evaluation = evaluateReading(
       monitored.evaluator,
@@ -108,7 +106,8 @@ export function startSensorMonitor(
     relay.enqueue(
       sensorId,
       [
-        { ...reading, source: "ble" },
+        // The server applies the north offset, which may have changed while this phone was offline.
+        { ...rawReading, source: "ble" },
         ...listPinnedReadings(evaluation.events, "ble"),
       ],
       evaluation.events.length > 0,

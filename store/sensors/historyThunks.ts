@@ -4,6 +4,8 @@ import type { Sensor } from "@/domain/sensors/sensor";
 import { buildHistoryQuery } from "@/domain/sync/queries";
 import type { TimeRange } from "@/domain/time";
 import type { AppThunk } from "../runtime/context";
+import { applyNorthOffset } from "@/domain/readings/reading";
+import { selectSensor } from "./sensorSelectors";
 
 type SensorKey = Pick<Sensor, "id" | "orgId">;
 
@@ -13,10 +15,12 @@ const isInRange = ({ ts }: StoredReading, { from, to }: TimeRange) =>
 /** What this phone has received and not yet relayed, thinned as the server will store it. */
 export const listUnsentReadings =
   (sensorId: string, range: TimeRange): AppThunk<StoredReading[]> =>
-  (_dispatch, _getState, { session }) =>
-    thinReadings(session.requireOrg().backlog.listReadings(sensorId)).filter(
-      (reading) => isInRange(reading, range),
-    );
+  (_dispatch, getState, { session }) => {
+    const { northOffsetDeg = 0 } = selectSensor(getState(), sensorId) ?? {};
+    return thinReadings(session.requireOrg().backlog.listReadings(sensorId))
+      .filter((reading) => isInRange(reading, range))
+      .map((reading) => applyNorthOffset(reading, northOffsetDeg));
+  };
 
 /** The server's history and this phone's unsent readings, in time order. */
 export const fetchHistory =

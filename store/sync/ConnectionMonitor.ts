@@ -87,11 +87,12 @@ export function startConnectionMonitor(context: UserContext) {
       isListening ||
       hasPingFailed ||
       getStatus() === "offline" ||
-      waitedMs < listenTimeoutMs
+      waitedMs < INITIAL_LISTEN_TIMEOUT_MS
     )
       return;
-    listenTimeoutMs *= 2;
     dispatch(connectionChanged({ status: "unreachable" }));
+    if (waitedMs < listenTimeoutMs) return;
+    listenTimeoutMs *= 2;
     await resetConnection();
   }
 

@@ -15,6 +15,9 @@ import {
 import { preferencesChanged } from "@/store/device/preferencesSlice";
 import { selectActiveMembers } from "@/store/org/orgSelectors";
 import { createLookout } from "../support/Simulation";
+import { DEFAULT_THRESHOLDS } from "@/domain/alerts/thresholds";
+import { queueSensorCommand } from "@/store/sensors/sensorThunks";
+import { signOut } from "@/store/session/sessionThunks";
 
 const CALM = { windSpeedMs: 3 };
 const WARNING = { windSpeedMs: 7 };
@@ -180,6 +183,51 @@ describe("across the crew", () => {
       await streamValues(CALM);
       if (gustIndex === 20) await phone.setLink("down");
     }
+  });
+
+  test("an emergency rings offline after lesser gusts have trimmed the earlier ones", async () => {
+    const { phone, streamValues } = await createLookout();
+    async function raiseAndClear(values, gustCount) {
+      for (let index = 0; index < gustCount; index++) {
+        await streamValues(values);
+        await phone.acknowledgeAll();
+        await streamValues(CALM, 10 * SECOND_MS);
+      }
+    }
+    await raiseAndClear({ windSpeedMs: 15 }, 2);
+    await phone.setLink("down");
+    await raiseAndClear(WARNING, 15);
+    await streamValues({ windSpeedMs: 20 });
+    expect(phone.output.loop).toBe("emergency");
+  });
+
+  test("a threshold switched off and on while offline hides no later emergency", async () => {
+    const { simulation, phone, sensorId, streamValues } = await createLookout();
+    const teammate = await simulation.addPhone("ben");
+    await streamValues(WARNING);
+    await phone.setLink("down");
+    for (const enabled of [false, true])
+      await phone.dispatch(
+        queueSensorCommand({
+          type: "setThresholds",
+          sensorId,
+          metrics: { windSpeed: { ...DEFAULT_THRESHOLDS.windSpeed, enabled } },
+        }),
+      );
+    await streamValues({ windSpeedMs: 15 });
+    await streamValues(CALM);
+    await phone.setLink("up");
+    expect(teammate.output.loop).toBe("emergency");
+  });
+
+  test("signing out stops a ringing alarm", async () => {
+    const { phone, streamValues } = await createLookout();
+    await streamValues({ windSpeedMs: 15 });
+    await phone.dispatch(signOut("keep"));
+    expect([phone.output.loop, phone.output.notifications.size]).toEqual([
+      undefined,
+      0,
+    ]);
   });
 
   test("an alert is only on this phone until the server has it", async () => {

@@ -6,6 +6,8 @@ import {
 } from "@/store/alerts/alertSelectors";
 import { selectActiveMembers } from "@/store/org/orgSelectors";
 import { createLookout } from "../support/Simulation";
+import { selectSensorSnapshot } from "@/store/sensors/sensorSelectors";
+import { editSensor } from "@/store/sensors/sensorThunks";
 
 const CALM = { windSpeedMs: 3 };
 const EMERGENCY = { windSpeedMs: 18 };
@@ -48,6 +50,19 @@ test.each([-20, 20])(
     expect(cal.output.sounds).toEqual(["warning"]);
   },
 );
+
+test("a north offset set while the relaying phone is offline is not a wind shift", async () => {
+  const { simulation, phone, sensorId, streamValues } = await createLookout();
+  const ben = await simulation.addPhone("ben");
+  const wind = { windSpeedMs: 4, windDirDeg: 90 };
+  await phone.setLink("down");
+  await ben.dispatch(editSensor(sensorId, { northOffsetDeg: 100 }));
+  await streamValues(wind, 6 * MINUTE_MS);
+  await phone.setLink("up");
+  await streamValues(wind, 7 * MINUTE_MS);
+  expect(ben.listBannerRows()).toEqual([]);
+  expect(selectSensorSnapshot(ben.state, sensorId).values.windDirDeg).toBe(190);
+});
 
 test("both phones raise silence when the sensor dies", async () => {
   const { simulation, phone, ben } = await createSharedSensor(20);
