@@ -56,6 +56,11 @@ function restrictImports(directory) {
           patterns,
           paths: [
             { name: "@rnmapbox/maps", importNames: MAPBOX_LOCATION_EXPORTS },
+            {
+              name: "date-fns",
+              message:
+                "Import date-fns/<function>: Metro bundles the whole index.",
+            },
           ],
         },
       ],

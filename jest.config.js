@@ -45,6 +45,7 @@ const createNativeProject = (platform) => ({
 
 module.exports = {
   testTimeout: 120_000,
+  maxWorkers: 2,
   // Simulated phones and Firestore clients retry for ever, as they do in the app.
   forceExit: true,
   projects: [

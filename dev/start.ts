@@ -1,5 +1,6 @@
 import { spawn } from "node:child_process";
 import { once } from "node:events";
+import { availableParallelism } from "node:os";
 import { delay } from "es-toolkit";
 import { runCommand } from "@/scripts/runCommand";
 import { ADMIN_ENVIRONMENT, APP_URL, PORTS } from "@/test/emulator/addresses";
@@ -46,7 +47,7 @@ async function printWelcomeWhenReady(): Promise<void> {
   );
 }
 
-// With --release it serves an optimised build, as the browser tests and benchmarks need.
+// With --release it serves a production build, as the browser tests and benchmarks need.
 runCommand(async () => {
   const isRelease = process.argv.includes("--release");
   let stopEmulators = () => Promise.resolve();
@@ -63,7 +64,15 @@ runCommand(async () => {
   }
   await Promise.all([
     startBackend(),
-    isRelease && runExpo("export", "dev", "--platform", "web"),
+    isRelease &&
+      runExpo(
+        "export",
+        "dev",
+        "--platform",
+        "web",
+        "--no-minify",
+        `--max-workers=${availableParallelism()}`,
+      ),
   ]);
 
   void printWelcomeWhenReady();

@@ -1,4 +1,5 @@
 import { readdirSync, readFileSync } from "node:fs";
+import { availableParallelism } from "node:os";
 import { join } from "node:path";
 import { DEV_PASSWORD } from "@/dev/logins";
 import { bundleFunctions } from "@/scripts/bundleFunctions";
@@ -35,6 +36,8 @@ describe.each(["ios", "android"])("the %s bundle", (platform) => {
       "--platform",
       platform,
       "--no-bytecode",
+      "--no-minify",
+      `--max-workers=${availableParallelism()}`,
       "--output-dir",
       `dist/${platform}`,
     );
