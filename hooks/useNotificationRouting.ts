@@ -1,11 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import { useEffect, useEffectEvent } from "react";
 import { selectAlertRow } from "@/store/alerts/alertSelectors";
+import { FALLBACK_NOTIFICATION } from "@/store/alerts/startAlarmOutput";
 import { WEATHER_REMINDER_ID } from "@/store/device/deviceThunks";
 import { useAppStore } from "./useAppStore";
 import { useEditors } from "./useRecords";
 import { useServices } from "./useServices";
-import { FALLBACK_NOTIFICATION } from "@/store/alerts/startAlarmOutput";
 
 /** Opens the screen that a tapped notification or push message is about. */
 export function useNotificationRouting(): void {

@@ -1,10 +1,10 @@
 import { decodeReadings, type StoredReading } from "@/domain/readings/history";
+import { applyNorthOffset } from "@/domain/readings/reading";
 import { mergeByTimestamp, thinReadings } from "@/domain/readings/thinning";
 import type { Sensor } from "@/domain/sensors/sensor";
 import { buildHistoryQuery } from "@/domain/sync/queries";
 import type { TimeRange } from "@/domain/time";
 import type { AppThunk } from "../runtime/context";
-import { applyNorthOffset } from "@/domain/readings/reading";
 import { selectSensor } from "./sensorSelectors";
 
 type SensorKey = Pick<Sensor, "id" | "orgId">;

@@ -1,5 +1,6 @@
 import { formatAlertBody } from "@/domain/alerts/alertText";
 import { listMemberResponses } from "@/domain/alerts/attention";
+import { DEFAULT_THRESHOLDS } from "@/domain/alerts/thresholds";
 import { createEmitter } from "@/domain/emitter";
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from "@/domain/time";
 import {
@@ -14,10 +15,9 @@ import {
 } from "@/store/alerts/alertThunks";
 import { preferencesChanged } from "@/store/device/preferencesSlice";
 import { selectActiveMembers } from "@/store/org/orgSelectors";
-import { createLookout } from "../support/Simulation";
-import { DEFAULT_THRESHOLDS } from "@/domain/alerts/thresholds";
 import { queueSensorCommand } from "@/store/sensors/sensorThunks";
 import { signOut } from "@/store/session/sessionThunks";
+import { createLookout } from "../support/Simulation";
 
 const CALM = { windSpeedMs: 3 };
 const WARNING = { windSpeedMs: 7 };

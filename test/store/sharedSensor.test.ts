@@ -5,9 +5,9 @@ import {
   selectRowReceipts,
 } from "@/store/alerts/alertSelectors";
 import { selectActiveMembers } from "@/store/org/orgSelectors";
-import { createLookout } from "../support/Simulation";
 import { selectSensorSnapshot } from "@/store/sensors/sensorSelectors";
 import { editSensor } from "@/store/sensors/sensorThunks";
+import { createLookout } from "../support/Simulation";
 
 const CALM = { windSpeedMs: 3 };
 const EMERGENCY = { windSpeedMs: 18 };
