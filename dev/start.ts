@@ -67,11 +67,12 @@ runCommand(async () => {
     isRelease &&
       runExpo(
         "export",
-        "dev",
         "--platform",
         "web",
         "--no-minify",
-        `--max-workers=${availableParallelism()}`,
+        "--max-workers",
+        String(availableParallelism()),
+        "dev",
       ),
   ]);
 
