@@ -24,6 +24,8 @@ export default {
       ),
       transparent: "transparent",
       black: "#000000",
+      // Tailwind's base styles give placeholders this colour.
+      gray: { 400: "var(--muted)" },
     },
     extend: {
       borderRadius: { field: "8px", button: "10px", card: "12px" },

@@ -62,7 +62,7 @@ export function TextField({
             onBlur?.(event);
           }}
           className={clsx(
-            "min-w-0 flex-1 px-0 font-medium text-[16px] text-text outline-none placeholder:text-muted",
+            "min-w-0 flex-1 px-0 font-medium text-[16px] text-text outline-none",
             props.multiline ? "min-h-24 py-3" : "min-h-12",
           )}
           {...props}
