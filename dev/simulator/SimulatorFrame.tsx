@@ -32,7 +32,8 @@ export function SimulatorFrame({
         <View
           nativeID="phone"
           className={clsx(
-            "overflow-hidden",
+            // A hidden overflow can still be scrolled sideways, to the closed drawer.
+            "overflow-clip",
             isWide
               ? "my-4 max-h-[846px] w-[392px] rounded-[28px] border border-line"
               : "flex-1",
