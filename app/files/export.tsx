@@ -51,7 +51,7 @@ export function ExportScreen({ route }: ScreenProps<"Export">) {
 
   const subjectChoices = [
     { value: FIELD_READINGS, label: "Field readings" },
-    { value: ALERT_LOG, label: "Sensor alert log" },
+    { value: ALERT_LOG, label: "Alert log" },
     ...Object.values(sensors)
       .filter(
         (sensor) =>

@@ -1,9 +1,9 @@
-import { range as createRange, sumBy } from "es-toolkit";
+import { keyBy, range as createRange, sumBy } from "es-toolkit";
 import { ServerUnreachableError, UserFacingError } from "@/domain/errors";
 import { createExportFile, type ExportFile } from "@/domain/exports/exportFile";
 import { getRangeError } from "@/domain/exports/exportRange";
 import {
-  formatAlertsCsv,
+  formatAlertLogCsv,
   formatFieldReadingsCsv,
 } from "@/domain/exports/logCsv";
 import { formatMapExport, type MapFormat } from "@/domain/exports/mapExport";
@@ -12,8 +12,10 @@ import {
   READINGS_CSV_HEADER,
 } from "@/domain/exports/readingsCsv";
 import type { Sensor } from "@/domain/sensors/sensor";
-import { buildAlertLogQuery } from "@/domain/sync/queries";
-import { DAY_MS, type TimeRange } from "@/domain/time";
+import { isTombstone, type Records } from "@/domain/sync/collections";
+import { buildAlertLogQuery, buildScopeQuery } from "@/domain/sync/queries";
+import { DAY_MS, HOUR_MS, type TimeRange } from "@/domain/time";
+import type { SharedRecords } from "@/services/records/SharedRecords";
 import { selectLocalAlertsById } from "../alerts/localAlertsSlice";
 import {
   selectFlagKinds,
@@ -27,8 +29,11 @@ import type { AppThunk } from "../runtime/context";
 import { fetchHistory } from "../sensors/historyThunks";
 import { selectOwnSensors } from "../sensors/sensorSelectors";
 import { selectIsDisconnected } from "../sync/connectionSlice";
+import { selectReceiptsById, selectWarningsById } from "../sync/syncSelectors";
 
 const FETCH_SPAN_MS = 5 * DAY_MS;
+/** A fast clock can put a record's `createdAt` after its `syncedAt`. */
+const CLOCK_MARGIN_MS = HOUR_MS;
 
 type ExportThunk = AppThunk<Promise<ExportFile>>;
 
@@ -102,22 +107,61 @@ export const buildFieldReadingsExport =
     );
   };
 
+/** The replica keeps warnings and receipts for a week only, so an export reads them from the server. */
+async function fetchRecordsSince<Name extends "warnings" | "receipts">(
+  records: SharedRecords,
+  collection: Name,
+  orgId: string,
+  from: number,
+): Promise<Records[Name][]> {
+  const query = buildScopeQuery({ collection, orgId }, from - CLOCK_MARGIN_MS);
+  return (await records.fetch({ ...query, collection })).filter(
+    (record): record is Records[Name] => !isTombstone(record),
+  );
+}
+
+/** Includes what this phone has not sent yet. */
 export const buildAlertLogExport =
-  (range: TimeRange): ExportThunk =>
-  async (_dispatch, getState, { services, session, serverClock }) => {
-    const serverAlerts = await services.records.fetch(
-      buildAlertLogQuery(session.requireOrg().context.orgId, range),
+  ({ from, to }: TimeRange): ExportThunk =>
+  async (
+    _dispatch,
+    getState,
+    { services: { records }, session, serverClock },
+  ) => {
+    const { orgId } = session.requireOrg().context;
+    const [serverAlerts, serverWarnings, serverReceipts] = await Promise.all([
+      records.fetch(buildAlertLogQuery(orgId, { from, to })),
+      fetchRecordsSince(records, "warnings", orgId, from),
+      fetchRecordsSince(records, "receipts", orgId, from),
+    ]);
+    const state = getState();
+    const isInRange = (ts: number) => ts >= from && ts <= to;
+    const alerts = [
+      ...serverAlerts,
+      ...Object.values(selectLocalAlertsById(state)),
+    ].filter(({ startedAt }) => isInRange(startedAt));
+    const warnings = Object.values({
+      ...keyBy(serverWarnings, ({ id }) => id),
+      ...selectWarningsById(state),
+    }).filter(({ createdAt }) => isInRange(createdAt));
+    const receipts = [
+      ...serverReceipts,
+      ...Object.values(selectReceiptsById(state)),
+    ];
+    assertHasRows(
+      alerts.length + warnings.length,
+      "There are no alerts on these days.",
     );
-    const localAlerts = Object.values(selectLocalAlertsById(getState())).filter(
-      ({ startedAt }) => startedAt >= range.from && startedAt <= range.to,
-    );
-    const alerts = [...serverAlerts, ...localAlerts];
-    assertHasRows(alerts.length, "There are no alerts on these days.");
+    const now = serverClock.getTime();
     return createExportFile(
       "alert log",
       "csv",
-      formatAlertsCsv(alerts, selectMemberNameLookup(getState())),
-      serverClock.getTime(),
+      formatAlertLogCsv(
+        { alerts, warnings, receipts },
+        selectMemberNameLookup(state),
+        now,
+      ),
+      now,
     );
   };
 
