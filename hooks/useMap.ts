@@ -3,14 +3,13 @@ import {
   useIsFocused,
   useNavigation,
 } from "@react-navigation/native";
-import { useCallback } from "react";
 import type { Viewport } from "@/domain/geo/bounds";
 import type { LatLon } from "@/domain/geo/position";
 import type { MapSelection } from "@/domain/map/mapHit";
 import type { OverlayLayer } from "@/domain/overlays/overlay";
 import { selectIsForeground } from "@/store/device/deviceSlice";
 import { selectMapSources } from "@/store/map/mapSources";
-import { findCurrentPosition, showPositionOnMap } from "@/store/map/mapThunks";
+import { showPositionOnMap } from "@/store/map/mapThunks";
 import { selectCamera, viewportChanged } from "@/store/map/mapViewSlice";
 import {
   selectLayerStatus,
@@ -46,11 +45,6 @@ export function useShowOnMap() {
     dispatch(showPositionOnMap(position, selection));
     navigation.dispatch(StackActions.popTo("Map"));
   };
-}
-
-export function useFindCurrentPosition() {
-  const dispatch = useAppDispatch();
-  return useCallback(() => dispatch(findCurrentPosition()), [dispatch]);
 }
 
 export function useLayerStatus(layer: OverlayLayer) {

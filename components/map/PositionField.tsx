@@ -1,4 +1,3 @@
-import { useEffect, useEffectEvent } from "react";
 import { View } from "react-native";
 import { formatPosition } from "@/domain/geo/coordinateText";
 import { formatDistance } from "@/domain/geo/measurements";
@@ -9,7 +8,8 @@ import {
   type PositionInput,
 } from "@/domain/geo/positionInput";
 import { formatQuantity, UNITS, type UnitSystem } from "@/domain/units/units";
-import { useFindCurrentPosition, useMapCamera } from "@/hooks/useMap";
+import { useGpsPrefill } from "@/hooks/useGpsPrefill";
+import { useMapCamera } from "@/hooks/useMap";
 import { useSheet } from "@/hooks/useSheet";
 import { useUnits } from "@/hooks/useUnits";
 import { Button } from "../ui/Button";
@@ -52,20 +52,8 @@ export function PositionField({
   const units = useUnits();
   const { camera } = useMapCamera();
   const { openSheet } = useSheet();
-  const findCurrentPosition = useFindCurrentPosition();
   const isLocating = value.source === "locating";
-  const reportPosition = useEffectEvent(onChange);
-
-  useEffect(() => {
-    if (!isLocating) return undefined;
-    let isCurrent = true;
-    void findCurrentPosition().then(
-      (input) => isCurrent && reportPosition(input),
-    );
-    return () => {
-      isCurrent = false;
-    };
-  }, [isLocating, findCurrentPosition]);
+  useGpsPrefill(value.source, onChange);
 
   const openPicker = () =>
     openSheet(

@@ -5,6 +5,9 @@ export interface LocationFix extends LatLon {
 }
 
 export interface LocationSource {
-  /** Reads the position once. Undefined when it is denied or switched off; may never settle. */
-  getCurrentFix: () => Promise<LocationFix | undefined>;
+  /**
+   * Reads the position once. Undefined when it is denied or switched off.
+   * A search for a fix can take minutes; aborting `signal` ends it.
+   */
+  getCurrentFix: (signal?: AbortSignal) => Promise<LocationFix | undefined>;
 }

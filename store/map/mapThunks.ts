@@ -25,17 +25,29 @@ import {
 const LOCATION_TIMEOUT_MS = 10 * SECOND_MS;
 const MIN_RECOGNIZABLE_ZOOM = 10;
 
+interface PositionSearchOptions {
+  /** Ends the search for a fix. */
+  signal?: AbortSignal;
+  /** Receives a fix that arrives after the timeout. */
+  onLateFix?: (input: PositionInput) => void;
+}
+
 /** The GPS position, or the map's centre when there is none in time. */
 export const findCurrentPosition =
-  (): AppThunk<Promise<PositionInput>> =>
+  ({ signal, onLateFix }: PositionSearchOptions = {}): AppThunk<
+    Promise<PositionInput>
+  > =>
   async (_dispatch, getState, { services }) => {
-    const fix = await withTimeout(
-      services.location.getCurrentFix,
-      LOCATION_TIMEOUT_MS,
-    ).catch(() => undefined);
-    return fix
-      ? createPositionInput(fix, "gps", fix.accuracyM)
-      : createPositionInput(selectCamera(getState()).center, "mapCenter");
+    const search = services.location.getCurrentFix(signal).then(
+      (fix) => fix && createPositionInput(fix, "gps", fix.accuracyM),
+      () => undefined,
+    );
+    const input = await withTimeout(() => search, LOCATION_TIMEOUT_MS).catch(
+      () => undefined,
+    );
+    if (input) return input;
+    void search.then((lateInput) => lateInput && onLateFix?.(lateInput));
+    return createPositionInput(selectCamera(getState()).center, "mapCenter");
   };
 
 export const showAllOnMap = (): AppThunk<void> => (dispatch, getState) => {

@@ -21,7 +21,9 @@ import { buildPointShapefile } from "../support/buildShapefile";
 jest.mock("expo-location", () => ({
   requestForegroundPermissionsAsync: jest.fn(async () => ({ granted: false })),
   getForegroundPermissionsAsync: jest.fn(async () => ({ granted: false })),
+  hasServicesEnabledAsync: jest.fn(async () => true),
   getCurrentPositionAsync: jest.fn(),
+  Accuracy: { High: 4 },
 }));
 
 const isAndroid = Platform.OS === "android";
@@ -170,6 +172,42 @@ test("a denied location is not read", async () => {
     await expoLocation.getCurrentFix(),
     Location.getCurrentPositionAsync.mock.calls,
   ]).toEqual([undefined, []]);
+});
+
+describe("a cold GPS", () => {
+  beforeEach(() => {
+    jest.useFakeTimers();
+    Location.getForegroundPermissionsAsync.mockResolvedValueOnce({
+      granted: true,
+    });
+    Location.getCurrentPositionAsync.mockRejectedValue(new Error("No fix"));
+  });
+
+  test("is asked again after a failed request", async () => {
+    const fix = expoLocation.getCurrentFix();
+    await jest.advanceTimersByTimeAsync(45_000);
+    Location.getCurrentPositionAsync.mockResolvedValue({
+      coords: { latitude: 39, longitude: -120, accuracy: 8 },
+    });
+    await jest.advanceTimersByTimeAsync(1000);
+    expect(await fix).toEqual({ lat: 39, lon: -120, accuracyM: 8 });
+  });
+
+  test("is not asked again after an abort", async () => {
+    const controller = new AbortController();
+    expoLocation.getCurrentFix(controller.signal).catch(() => {});
+    await jest.advanceTimersByTimeAsync(500);
+    controller.abort();
+    await jest.advanceTimersByTimeAsync(45_000);
+    expect(Location.getCurrentPositionAsync).toHaveBeenCalledTimes(1);
+  });
+
+  test("times out after three minutes", async () => {
+    const onError = jest.fn();
+    expoLocation.getCurrentFix().catch(onError);
+    await jest.advanceTimersByTimeAsync(181_000);
+    expect(onError).toHaveBeenCalledWith(new Error("No fix"));
+  });
 });
 
 test("storage returns rows in the order asked for", async () => {
