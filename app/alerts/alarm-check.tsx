@@ -40,6 +40,7 @@ const RADIO_DESCRIPTIONS: Record<RadioState, string> = {
 export function AlarmCheckScreen({ navigation }: ScreenProps<"AlarmCheck">) {
   const dispatch = useAppDispatch();
   const { sound, haptics, device, radio, push } = useServices();
+  const { openExactAlarmSettings } = device;
   const { isWatchModeOn, isAlertSoundOn } = usePreferences();
   const permission = useAppSelector(selectNotificationPermission);
   const radioState = useAppSelector(selectRadioState);
@@ -118,6 +119,14 @@ export function AlarmCheckScreen({ navigation }: ScreenProps<"AlarmCheck">) {
             }
             onPress={canNotify ? undefined : allowNotifications}
           />
+          {openExactAlarmSettings && (
+            <ListRow
+              icon="alarm"
+              title="Alarms & reminders"
+              subtitle="Check that Flankvane is allowed; it cannot tell. If not, “Monitoring has stopped” and repeats of an alarm can come late."
+              onPress={() => runTask(openExactAlarmSettings)}
+            />
+          )}
           <ListRow
             icon="bluetooth"
             tone={isRadioBlocked ? "warning" : "live"}

@@ -7,4 +7,6 @@ export interface Device {
     listener: (isForeground: boolean) => void,
   ) => Unsubscribe;
   openAppSettings: () => Promise<void>;
+  /** Present where the user must allow exact alarms, without which a scheduled notification can be late. */
+  openExactAlarmSettings?: () => Promise<void>;
 }

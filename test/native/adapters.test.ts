@@ -167,6 +167,22 @@ test("background streaming starts a connected-device service on Android only", a
   ).toEqual(isAndroid ? ["connectedDevice"] : []);
 });
 
+test.each([
+  [33, false],
+  [34, isAndroid],
+])(
+  "on system version %i, exact alarms need a setting: %s",
+  (version, expected) => {
+    jest.isolateModules(() => {
+      jest
+        .spyOn(jest.requireActual("react-native").Platform, "Version", "get")
+        .mockReturnValue(version);
+      const { expoDevice } = jest.requireActual("@/services/device/ExpoDevice");
+      expect(expoDevice.openExactAlarmSettings !== undefined).toBe(expected);
+    });
+  },
+);
+
 test("a denied location is not read", async () => {
   expect([
     await expoLocation.getCurrentFix(),

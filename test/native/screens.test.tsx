@@ -18,6 +18,7 @@ import {
   getSymbolName,
 } from "@/domain/features/categories";
 import { MapboxView } from "@/services/map/MapboxView";
+import { createFakeHardware } from "../support/createFakeHardware";
 import { createLookout, ORG_ID } from "../support/Simulation";
 
 // The drawer is revealed by a UI-thread animation, which does not run under Jest.
@@ -77,6 +78,15 @@ test.each([
   await renderApp();
   await pressButtons(...buttonNames);
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+test("the alarm check opens the exact-alarm setting where there is one", async () => {
+  const openExactAlarmSettings = jest.fn(async () => {});
+  await renderApp({
+    device: { ...createFakeHardware().services.device, openExactAlarmSettings },
+  });
+  await pressButtons("Alerts", "Alarm check", /Alarms & reminders/);
+  expect(openExactAlarmSettings).toHaveBeenCalledTimes(1);
 });
 
 test("a form stays open, and says why, when the storage fails", async () => {
