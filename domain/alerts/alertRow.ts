@@ -9,10 +9,12 @@ import {
   type TimelineEvent,
 } from "./alertEvent";
 import { getExpiresAt, type CrewWarning } from "./crewWarning";
-import { getLevelRank } from "./levels";
+import { getLevelRank, type AlertLevel } from "./levels";
 import { getSubjectKey } from "./receipt";
 
 export const SAME_ALARM_WINDOW_MS = 5 * MINUTE_MS;
+/** A push carries its alert with the timeline trimmed to this many recent events. */
+export const PUSHED_EVENT_COUNT = 4;
 
 /** An alert that this phone raised, as opposed to the server. */
 export type LocalAlert = Alert & { isLocal: true };
@@ -40,7 +42,7 @@ export interface AlertRow {
 
 type AlertGroup = [EitherAlert, ...EitherAlert[]];
 
-/** Groups alerts whose sensor and metric match and whose times overlap. */
+/** Groups alerts whose sensor and metric match and whose times overlap, allowing for clock skew. */
 export function groupOverlappingAlerts(
   alerts: readonly EitherAlert[],
 ): AlertGroup[] {
@@ -48,11 +50,12 @@ export function groupOverlappingAlerts(
   for (const sameSubject of Object.values(
     groupBy(alerts, (alert) => getSubjectKey(alert.sensorId, alert.metric)),
   )) {
-    let groupEnd = -1;
+    let groupEnd = -Infinity;
     for (const alert of sameSubject.sort(
       (first, second) => first.startedAt - second.startedAt,
     )) {
-      if (alert.startedAt <= groupEnd) groups.at(-1)?.push(alert);
+      if (alert.startedAt - SAME_SAMPLE_TOLERANCE_MS <= groupEnd)
+        groups.at(-1)?.push(alert);
       else groups.push([alert]);
       groupEnd = Math.max(groupEnd, alert.activeUntil);
     }
@@ -60,10 +63,37 @@ export function groupOverlappingAlerts(
   return groups;
 }
 
-function isDuplicateEvent(
+/** The events in `others` that the same sample as `event` may have caused. */
+function listSameSampleEvents(
   event: TimelineEvent,
-  original: TimelineEvent,
-): boolean {
+  others: TimelineEvent[],
+): TimelineEvent[] {
+  return others.filter(
+    (other) =>
+      Math.abs(other.ts - event.ts) <= SAME_SAMPLE_TOLERANCE_MS &&
+      other.event === event.event &&
+      other.level === event.level &&
+      other.sound === event.sound,
+  );
+}
+
+/** One copy of each event that both sides recorded: the earlier, which a receipt for either covers. */
+function listSharedEvents(
+  localEvents: TimelineEvent[],
+  serverEvents: TimelineEvent[],
+): TimelineEvent[] {
+  return localEvents.flatMap((event) => {
+    const [copy] = listSameSampleEvents(event, serverEvents);
+    if (!copy) return [];
+    // Dated so near the previous event, it could fall under that event's receipt.
+    const isAmbiguous = localEvents.some(
+      ({ ts }) => ts < event.ts && ts >= copy.ts - SAME_SAMPLE_TOLERANCE_MS,
+    );
+    return copy.ts < event.ts && !isAmbiguous ? copy : event;
+  });
+}
+
+function isLateCopy(event: TimelineEvent, original: TimelineEvent): boolean {
   return (
     event.ts - original.ts <= SAME_ALARM_WINDOW_MS &&
     isRaisingEvent(event) === isRaisingEvent(original) &&
@@ -72,48 +102,68 @@ function isDuplicateEvent(
   );
 }
 
+/** True when `alert` may have held a copy of `event` before its timeline was trimmed. */
+function mayHaveTrimmedCopy(alert: Alert, { ts }: TimelineEvent): boolean {
+  const { events } = alert;
+  const openings = events.filter(
+    ({ event }) => event === "opened" || event === "reopened",
+  );
+  const isFromPush =
+    events.length < MAX_RECENT_EVENTS && openings.length < alert.count;
+  const recentCount = isFromPush ? PUSHED_EVENT_COUNT : MAX_RECENT_EVENTS;
+  const completeSince = events.at(-recentCount)?.ts ?? -Infinity;
+  return (
+    ts >= alert.startedAt - SAME_SAMPLE_TOLERANCE_MS &&
+    ts <= completeSince + SAME_SAMPLE_TOLERANCE_MS
+  );
+}
+
 /**
- * Drops the other side's copy of each event. An event accounts for one copy per
- * level, so a second emergency within the window is still an alarm of its own.
+ * Drops the other side's copy of each event. Sides that evaluate different samples
+ * record it at different times, so an unshared event accounts for one late copy per
+ * level. A second emergency within the window is still an alarm of its own.
  */
 function mergeEvents(alerts: AlertGroup): TimelineEvent[] {
+  const listEvents = (isLocal?: true) =>
+    alerts.flatMap((alert) => (alert.isLocal === isLocal ? alert.events : []));
+  const localEvents = listEvents(true);
+  const serverEvents = listEvents();
+  const merged = listSharedEvents(localEvents, serverEvents);
+
   const entries = alerts
-    .flatMap(({ events, isLocal }) =>
-      events.map((event) => ({
+    .flatMap((alert) =>
+      alert.events.map((event) => ({
         ts: event.ts,
         event,
-        isLocal,
-        // This side's copies of earlier events may have been trimmed, so those events await none.
-        completeSince:
-          Math.min(event.ts, events.at(-MAX_RECENT_EVENTS)?.ts ?? 0) -
-          SAME_SAMPLE_TOLERANCE_MS,
-        matchedLevels: new Set<string>(),
+        alert,
+        matchedLevels: new Set<AlertLevel>(),
       })),
     )
     .sort(compareByTime);
-  const kept: typeof entries = [];
-  let alignedTs = 0;
-  for (const [index, entry] of entries.entries()) {
-    // Once both sides record one sample, no earlier event still awaits its copy.
-    const next = entries[index + 1];
-    if (
-      next?.event.event === entry.event.event &&
-      next.isLocal !== entry.isLocal &&
-      next.ts - entry.ts <= SAME_SAMPLE_TOLERANCE_MS
-    )
-      alignedTs = entry.ts;
-
-    const original = kept.findLast(
-      ({ event, isLocal, matchedLevels }) =>
-        event.ts >= Math.max(alignedTs, entry.completeSince) &&
-        isLocal !== entry.isLocal &&
-        !matchedLevels.has(entry.event.level) &&
-        isDuplicateEvent(entry.event, event),
+  let awaitingCopy: typeof entries = [];
+  for (const entry of entries) {
+    const { event, alert } = entry;
+    const otherEvents = alert.isLocal ? serverEvents : localEvents;
+    if (listSameSampleEvents(event, otherEvents).length > 0) {
+      // Both sides have reached this sample, so no copy of an earlier event follows.
+      awaitingCopy = [];
+      continue;
+    }
+    const original = awaitingCopy.findLast(
+      (candidate) =>
+        candidate.alert.isLocal !== alert.isLocal &&
+        !candidate.matchedLevels.has(event.level) &&
+        !mayHaveTrimmedCopy(alert, candidate.event) &&
+        isLateCopy(event, candidate.event),
     );
-    if (original) original.matchedLevels.add(entry.event.level);
-    else kept.push(entry);
+    if (original) {
+      original.matchedLevels.add(event.level);
+    } else {
+      awaitingCopy.push(entry);
+      merged.push(event);
+    }
   }
-  return kept.map(({ event }) => event);
+  return merged.sort(compareByTime);
 }
 
 export function buildAlertRow(...alerts: AlertGroup): AlertRow {
