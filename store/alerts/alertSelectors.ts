@@ -45,8 +45,10 @@ const selectCoarseNow = (state: RootState) =>
 const selectServerAlerts = (state: RootState) => state.replica.records.alerts;
 
 /** A time that the server has recorded has passed, however slow this phone's clock is. */
-const selectLastServerEventTs = createSelector([selectServerAlerts], (alerts) =>
-  Math.max(0, ...Object.values(alerts).map(({ updatedAt }) => updatedAt)),
+export const selectLastServerEventTs = createSelector(
+  [selectServerAlerts],
+  (alerts) =>
+    Math.max(0, ...Object.values(alerts).map(({ updatedAt }) => updatedAt)),
 );
 
 function createSubjectIndexSelector(
@@ -72,7 +74,7 @@ const selectAllReceipts = createSelector([selectReceiptsById], (receipts) =>
   Object.values(receipts),
 );
 
-const selectOwnReceipts = createSelector(
+export const selectOwnReceipts = createSelector(
   [selectAllReceipts, selectUserId],
   (receipts, userId) =>
     receipts.filter(({ createdBy }) => createdBy === userId),

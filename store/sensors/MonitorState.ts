@@ -2,26 +2,36 @@ import type { MonitoredSensor } from "@/database/storedSchemas";
 import { ALERT_RETENTION_MS, applyAlertEvents } from "@/domain/alerts/alert";
 import type { LocalAlert } from "@/domain/alerts/alertRow";
 import {
+  shiftEvaluatorTimes,
+  shiftLocalAlert,
+} from "@/domain/alerts/clockCorrection";
+import {
   INITIAL_EVALUATOR_STATE,
   type Evaluation,
 } from "@/domain/alerts/evaluator";
+import { ALERT_MEMORY_MS } from "@/domain/alerts/metricEvaluator";
 import type { Changes } from "@/domain/changes";
 import { logError } from "@/domain/errors";
 import type { Sensor } from "@/domain/sensors/sensor";
+import { SECOND_MS } from "@/domain/time";
+import {
+  selectLastServerEventTs,
+  selectOwnReceipts,
+} from "../alerts/alertSelectors";
 import {
   localAlertsChanged,
   selectLocalAlertsById,
 } from "../alerts/localAlertsSlice";
+import { advanceClock } from "../device/startDeviceTracking";
 import { localReadingsChanged } from "../radio/radioSlice";
 import type { OrgContext } from "../runtime/context";
 
+/** A smaller lead is waited out, because a rewind restarts wind shift detection. */
+const MAX_AHEAD_OF_CLOCK_MS = 10 * SECOND_MS;
+
 /** Each Bluetooth sensor's evaluator state and alerts, kept across restarts. */
-export async function loadMonitorState({
-  orgDatabase,
-  serverClock,
-  dispatch,
-  getState,
-}: OrgContext) {
+export async function loadMonitorState(context: OrgContext) {
+  const { orgDatabase, serverClock, dispatch, getState } = context;
   const [storedSensors, storedAlerts] = await Promise.all([
     orgDatabase.monitoredSensors.load(),
     orgDatabase.localAlerts.load(),
@@ -58,7 +68,54 @@ export async function loadMonitorState({
       .catch(logError);
   }
 
+  /** Returns false, and changes nothing, unless the sensor's times are ahead of `now`. */
+  function rewindSensor(sensor: MonitoredSensor, now: number): boolean {
+    const alerts = Object.values(selectLocalAlertsById(getState())).filter(
+      ({ sensorId }) => sensorId === sensor.id,
+    );
+    const offsetMs =
+      now -
+      Math.max(
+        sensor.lastSeenAt,
+        ...alerts.map(({ events }) => events.at(-1)?.ts ?? 0),
+      );
+    if (offsetMs >= -MAX_AHEAD_OF_CLOCK_MS) return false;
+
+    const rewound = {
+      ...sensor,
+      evaluator: shiftEvaluatorTimes(sensor.evaluator, offsetMs),
+      lastSeenAt: sensor.lastSeenAt + offsetMs,
+      // Their true age is unknown, so they must not show as live.
+      latest: {},
+    };
+    sensors.set(sensor.id, rewound);
+    unsavedIds.add(sensor.id);
+    // An alert that the evaluator can still reopen moves with it.
+    const movedSince = Math.min(now, now - offsetMs - ALERT_MEMORY_MS);
+    const moved = alerts.filter(({ activeUntil }) => activeUntil >= movedSince);
+    changeAlerts({
+      put: moved.map((alert) =>
+        shiftLocalAlert(alert, offsetMs, selectOwnReceipts(getState())),
+      ),
+      removeIds: moved.map(({ id }) => id),
+    });
+    save();
+    publishReadings(rewound);
+    return true;
+  }
+
+  /** After the time goes back, new samples would count as old and raise nothing. Returns the ids of the sensors that moved. */
+  function rewindSensors(): string[] {
+    const now = serverClock.getTime();
+    return [...sensors.values()].flatMap((sensor) =>
+      rewindSensor(sensor, now) ? sensor.id : [],
+    );
+  }
+
+  serverClock.advanceToPastTime(selectLastServerEventTs(getState()));
+  advanceClock(context);
   dispatch(localAlertsChanged({ put: storedAlerts.items }));
+  rewindSensors();
   const retainedSince = serverClock.getTime() - ALERT_RETENTION_MS;
   changeAlerts({
     removeIds: storedAlerts.items
@@ -69,7 +126,7 @@ export async function loadMonitorState({
 
   return {
     save,
-    changeAlerts,
+    rewindSensors,
     listSensors: () => [...sensors.values()],
     getSensor: ({ id, orgId, name }: Sensor): MonitoredSensor => ({
       evaluator: INITIAL_EVALUATOR_STATE,

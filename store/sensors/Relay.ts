@@ -39,7 +39,7 @@ export function startRelay(context: OrgContext, backlog: Backlog) {
     const [first] = segments;
     if (!first || !canRelay(sensorId)) return;
 
-    if (!serverClock.isVerified()) await serverClock.verifyOffset();
+    await serverClock.ensureVerified();
     await services.api.call("relayReadings", {
       sensorId,
       writerId,

@@ -1,6 +1,4 @@
 import { omitBy } from "es-toolkit";
-import { shiftAlertTimes } from "@/domain/alerts/alert";
-import { closeAllAlerts } from "@/domain/alerts/closeAlerts";
 import {
   chainEvaluation,
   evaluateReading,
@@ -16,9 +14,8 @@ import {
   hasWeatherValue,
   sanitizeReading,
 } from "@/domain/readings/reading";
-import { getEvaluatorConfig, type Sensor } from "@/domain/sensors/sensor";
+import { getEvaluatorConfig } from "@/domain/sensors/sensor";
 import { SECOND_MS } from "@/domain/time";
-import { selectLocalAlertsById } from "../alerts/localAlertsSlice";
 import { selectNow } from "../device/deviceSlice";
 import { advanceClock } from "../device/startDeviceTracking";
 import type { OrgContext } from "../runtime/context";
@@ -31,7 +28,6 @@ import { startAlertClosing } from "./startAlertClosing";
 
 const SAVE_INTERVAL_MS = 10 * SECOND_MS;
 const MAX_TICK_DELAY_MS = 1.5 * SECOND_MS;
-const MAX_CLOCK_STEP_BACK_MS = 10 * SECOND_MS;
 
 /** Evaluates Bluetooth values inside the radio's callback, with no timer or render in between. */
 export function startSensorMonitor(
@@ -43,36 +39,15 @@ export function startSensorMonitor(
   const silenceDetector = startSilenceDetector(context, monitorState);
   const stampers = new Map<string, ReturnType<typeof createBurstStamper>>();
 
-  /** After the clock is set back, every new sample would count as old and raise nothing. */
-  function restartEvaluation(sensor: Sensor, now: number) {
-    const monitored = monitorState.getSensor(sensor);
-    monitorState.applyEvaluation(
-      monitored,
-      closeAllAlerts(monitored.evaluator, now, "disconnected"),
-    );
-    const futureAlerts = Object.values(
-      selectLocalAlertsById(getState()),
-    ).filter(
-      ({ sensorId, activeUntil }) =>
-        sensorId === sensor.id && activeUntil > now,
-    );
-    monitorState.changeAlerts({
-      put: futureAlerts.map((alert) =>
-        shiftAlertTimes(alert, now - monitored.lastSeenAt),
-      ),
-    });
-    monitorState.removeSensor(sensor.id);
-    stampers.delete(sensor.id);
+  function rewindSensors() {
+    for (const sensorId of monitorState.rewindSensors())
+      stampers.delete(sensorId);
   }
 
-  function stampValues(sensor: Sensor, values: PacketValues): number {
-    const now = serverClock.getTime();
-    const { lastSeenAt } = monitorState.getSensor(sensor);
-    if (lastSeenAt - now > MAX_CLOCK_STEP_BACK_MS)
-      restartEvaluation(sensor, now);
-    const stampBurst = stampers.get(sensor.id) ?? createBurstStamper();
-    stampers.set(sensor.id, stampBurst);
-    return stampBurst(values, now);
+  function stampValues(sensorId: string, values: PacketValues): number {
+    const stampBurst = stampers.get(sensorId) ?? createBurstStamper();
+    stampers.set(sensorId, stampBurst);
+    return stampBurst(values, serverClock.getTime());
   }
 
   function handleValues(sensorId: string, values: PacketValues) {
@@ -80,7 +55,7 @@ export function startSensorMonitor(
     const sensor = sensors[sensorId];
     if (!sensor || Object.keys(values).length === 0) return;
 
-    const ts = stampValues(sensor, values);
+    const ts = stampValues(sensorId, values);
     const rawReading = sanitizeReading(ts, values) ?? { ts };
     const reading = applyNorthOffset(rawReading, sensor.northOffsetDeg);
     const monitored = monitorState.getSensor(sensor);
@@ -116,10 +91,13 @@ export function startSensorMonitor(
       advanceClock(context);
   }
 
+  // The server may have corrected the clock since `monitorState` was loaded.
+  rewindSensors();
   return {
     handleValues,
     stop: combineUnsubscribes([
       silenceDetector.stop,
+      serverClock.subscribeToCorrections(rewindSensors),
       startAlertClosing(context, monitorState),
       runEvery(context, SAVE_INTERVAL_MS, monitorState.save),
       monitorState.save,

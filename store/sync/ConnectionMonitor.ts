@@ -2,6 +2,7 @@ import { combineUnsubscribes } from "@/domain/emitter";
 import { logError, logUnlessUnreachable } from "@/domain/errors";
 import { MINUTE_MS, SECOND_MS } from "@/domain/time";
 import { selectIsForeground } from "../device/deviceSlice";
+import { advanceClock } from "../device/startDeviceTracking";
 import type { UserContext } from "../runtime/context";
 import { runEvery } from "../runtime/observe";
 import {
@@ -101,6 +102,12 @@ export function startConnectionMonitor(context: UserContext) {
     await checkConnection(!isListening);
   }
 
+  /** A locked phone gets no tick, and a listener that opened under a fast clock skips new warnings. */
+  function applyClockCorrection() {
+    advanceClock(context);
+    dispatch(retryRequested());
+  }
+
   void pingServer();
   return {
     retryNow,
@@ -118,6 +125,10 @@ export function startConnectionMonitor(context: UserContext) {
     },
     stop: combineUnsubscribes([
       () => (isStopped = true),
+      // Deferred, so that the other listeners have corrected their own times.
+      serverClock.subscribeToCorrections(() =>
+        queueMicrotask(applyClockCorrection),
+      ),
       services.network.subscribe((isConnected) => {
         if (!isConnected) dispatch(connectionChanged({ status: "offline" }));
         else if (selectIsDisconnected(getState())) reconnect().catch(logError);

@@ -12,7 +12,7 @@ import {
 } from "./outboxSlice";
 
 export interface UpdateOptions {
-  /** Applies the change even if the storage then fails. For receipts, which must silence an alarm regardless. */
+  /** Applies the change even if the storage then fails. For receipts and their corrections, which must silence an alarm regardless. */
   isUrgent?: boolean;
 }
 

@@ -1,6 +1,6 @@
 import { coalesceCalls } from "@/domain/concurrency";
 import { combineUnsubscribes } from "@/domain/emitter";
-import { logUnlessUnreachable } from "@/domain/errors";
+import { logError, logUnlessUnreachable } from "@/domain/errors";
 import { takeBatch } from "@/domain/sync/batching";
 import { SECOND_MS } from "@/domain/time";
 import { runEvery } from "../runtime/observe";
@@ -35,8 +35,7 @@ export function startOutboxSender(context: SenderContext) {
           entry.kind === "record" && entry.unverifiedOffsetMs !== undefined,
       )
     ) {
-      if (!serverClock.isVerified())
-        await serverClock.verifyOffset().catch(logUnlessUnreachable);
+      await serverClock.ensureVerified().catch(logUnlessUnreachable);
       await restampEntries(context);
     }
     const entries = listSendable().filter((entry) => entry.kind !== "command");
@@ -87,7 +86,10 @@ export function startOutboxSender(context: SenderContext) {
     stop: combineUnsubscribes([
       () => (isStopped = true),
       observe(selectSendableEntries, flush),
-
+      // A receipt must be corrected before the server's copy of its alarm arrives.
+      serverClock.subscribeToCorrections(
+        () => void restampEntries(context).catch(logError),
+      ),
       observe(selectRetryCount, flush, { skipInitial: true }),
       runEvery(context, SYNC_INTERVAL_MS, flush),
       runEvery(context, 5 * SECOND_MS, resetStalledWrite),

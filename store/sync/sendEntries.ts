@@ -1,3 +1,4 @@
+import { correctAlarmTimes } from "@/domain/alerts/clockCorrection";
 import { RequestRefusedError } from "@/domain/errors";
 import type { SensorCommand } from "@/domain/sensors/sensorCommand";
 import type {
@@ -34,23 +35,38 @@ export function restampEntries({
   outbox,
   serverClock,
 }: SenderContext): Promise<void> {
-  return outbox.update((entries) => {
-    if (!serverClock.isVerified()) return {};
-    const now = serverClock.getTime();
-    const recordEntries = Object.values(entries).filter(
-      (entry) => entry.kind === "record",
-    );
-    const mistimed = recordEntries.filter(
-      (entry) =>
-        entry.unverifiedOffsetMs !== undefined ||
-        entry.record.updatedAt > Math.max(now, entry.baseUpdatedAt + 1),
-    );
-    return {
-      put: mistimed.map((entry) =>
-        restampEntry(entry, serverClock.getOffsetMs(), now),
-      ),
-    };
-  });
+  return outbox.update(
+    (entries) => {
+      if (!serverClock.isVerified()) return {};
+      const now = serverClock.getTime();
+      const recordEntries = Object.values(entries).filter(
+        (entry) => entry.kind === "record",
+      );
+      const mistimed = recordEntries.filter(
+        (entry) =>
+          entry.unverifiedOffsetMs !== undefined ||
+          entry.record.updatedAt > Math.max(now, entry.baseUpdatedAt + 1),
+      );
+      const offsetMs = serverClock.getOffsetMs();
+      return {
+        put: mistimed.map((entry) => {
+          const restamped = restampEntry(entry, offsetMs, now);
+          const correctionMs =
+            offsetMs - (entry.unverifiedOffsetMs ?? offsetMs);
+          return {
+            ...restamped,
+            record: correctAlarmTimes(
+              entry.record,
+              restamped.record,
+              correctionMs,
+              now,
+            ),
+          };
+        }),
+      };
+    },
+    { isUrgent: true },
+  );
 }
 
 /** A stale version, a wrong clock and a missing right share one error, so the cause is looked up. */
@@ -117,7 +133,7 @@ async function restampCommand(
   { command, unverifiedOffsetMs }: CommandEntry,
 ): Promise<SensorCommand> {
   if (!("ts" in command) || unverifiedOffsetMs === undefined) return command;
-  if (!serverClock.isVerified()) await serverClock.verifyOffset();
+  await serverClock.ensureVerified();
   return {
     ...command,
     ts: command.ts + serverClock.getOffsetMs() - unverifiedOffsetMs,
