@@ -35,11 +35,12 @@ const selectRingingRow = (state: RootState) =>
 /** An older tone, seen after a restart or a gap in signal, is not played. */
 const MAX_TONE_AGE_MS = 5 * MINUTE_MS;
 
-/** Each repost postpones this copy, so the system repeats the alarm only once the app has stopped running. */
+/** Each renewal postpones this copy, so the system repeats the alarm only once the app has stopped running. */
 export const FALLBACK_NOTIFICATION = {
   id: "unacknowledged-alarm",
   schedule: { delayMs: 90 * SECOND_MS, repeats: true },
 };
+const FALLBACK_RENEWAL_MS = 30 * SECOND_MS;
 
 /** Turns unacknowledged alerts into sound, haptics and notifications. */
 export function startAlarmOutput({
@@ -54,6 +55,7 @@ export function startAlarmOutput({
   let ringingLevel: AlertLevel | undefined;
   let lastRungAt = 0;
   let lastNotifiedAt = 0;
+  let lastFallbackAt = 0;
 
   const isAudible = (level: AlertLevel) =>
     level === "emergency" || selectIsAlertSoundOn(getState());
@@ -79,10 +81,10 @@ export function startAlarmOutput({
     lastNotifiedAt = serverClock.getTime();
     notifiedRowIds.add(row.id);
     notifier.post(buildNotification(row, soundName)).catch(logError);
-    if (row === selectRingingRow(getState())) setFallback(row);
   }
 
   function setFallback(row: PersonalAlertRow | undefined) {
+    lastFallbackAt = serverClock.getTime();
     const request = row
       ? notifier.post({
           ...buildNotification(row, row.headlineEvent.level),
@@ -161,17 +163,18 @@ export function startAlarmOutput({
     // Off screen, or with media muted, the notification carries the sound, and it plays only once.
     if (Math.abs(now - lastNotifiedAt) >= intervalsMs.notification)
       postNotification(row, ringingLevel);
+    if (Math.abs(now - lastFallbackAt) >= FALLBACK_RENEWAL_MS) setFallback(row);
   }
 
   return combineUnsubscribes([
     observe(selectUnacknowledgedRows, updateOutput),
+    observe(selectRingingRow, setFallback),
     observe(selectNow, repeatAlarm),
     observe(
       selectIsAlertSoundOn,
       () => ringingLevel && ringAlarm(ringingLevel),
       { skipInitial: true },
     ),
-    observe(selectRingingRow, setFallback),
     () => updateOutput([]),
     () => setFallback(undefined),
   ]);

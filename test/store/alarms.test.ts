@@ -13,6 +13,7 @@ import {
   callOffWarning,
   sendWarning,
 } from "@/store/alerts/alertThunks";
+import { FALLBACK_NOTIFICATION } from "@/store/alerts/startAlarmOutput";
 import { preferencesChanged } from "@/store/device/preferencesSlice";
 import { selectActiveMembers } from "@/store/org/orgSelectors";
 import { queueSensorCommand } from "@/store/sensors/sensorThunks";
@@ -44,6 +45,21 @@ describe("on one phone", () => {
       phone.output.notifications.get(phone.listBannerRows()[0].id).title,
     ).toBe("Critical: Wind 22 mph from W");
   });
+
+  test.each([
+    [2, 1],
+    [65, 3],
+  ])(
+    "after %i s of an alarm, the fallback notification has been scheduled %i times",
+    async (seconds, expected) => {
+      const { phone, streamValues } = await createLookout();
+      await phone.setLink("down");
+      await streamValues(CRITICAL, seconds * SECOND_MS);
+      expect(
+        phone.output.notifications.get(FALLBACK_NOTIFICATION.id).postCount,
+      ).toBe(expected);
+    },
+  );
 
   test("acknowledging offline silences it, also after a restart", async () => {
     const { phone, streamValues } = await createLookout();
@@ -154,12 +170,12 @@ describe("on one phone", () => {
     const { phone, streamValues } = await createLookout();
     await phone.setLink("down");
     phone.clockSkewMs = HOUR_MS;
-    await streamValues(CRITICAL);
+    await streamValues(EMERGENCY);
     await phone.acknowledgeAll();
     await streamValues(CALM);
     phone.clockSkewMs = 0;
-    await streamValues(CRITICAL, 3 * SECOND_MS);
-    expect(phone.output.loop).toBe("critical");
+    await streamValues(EMERGENCY, 3 * SECOND_MS);
+    expect(phone.output.loop).toBe("emergency");
   });
 });
 
