@@ -61,6 +61,42 @@ describe("a sensor that can also be read", () => {
     expect(phone.listBannerRows()).toEqual([]);
   });
 
+  test("firmware that notified on a timer is stale 30 s after it hangs, with a sound", async () => {
+    const { simulation, sensor, phone, sensorId } = await pairReadableSensor();
+    await phone.setLink("down");
+    await simulation.advanceTime(10 * SECOND_MS, () =>
+      sensor.emitReading(CALM),
+    );
+    await simulation.advanceTime(30 * SECOND_MS);
+    expect([
+      selectSensorSnapshot(phone.state, sensorId).status,
+      phone.output.sounds,
+    ]).toEqual(["stale", ["warning"]]);
+  });
+
+  test("firmware that notifies only changes stays live in steady weather", async () => {
+    const { simulation, sensor, phone, sensorId } = await pairReadableSensor();
+    for (const windSpeedMs of [3, 2, 2, 1, 2, 1, 0]) {
+      sensor.emitReading({ windSpeedMs });
+      await simulation.advanceTime(SECOND_MS);
+    }
+    await simulation.advanceTime(2 * MINUTE_MS);
+    expect([
+      selectSensorSnapshot(phone.state, sensorId).status,
+      phone.output.sounds,
+    ]).toEqual(["live", []]);
+  });
+
+  test("a steady value stays current beside one that is notified on a timer", async () => {
+    const { simulation, sensor, phone, sensorId } = await pairReadableSensor();
+    sensor.emitReading({ tempC: 20 });
+    await simulation.advanceTime(5 * MINUTE_MS, () => sensor.emitReading(CALM));
+    expect(selectSensorSnapshot(phone.state, sensorId).values).toEqual({
+      ...CALM,
+      tempC: 20,
+    });
+  });
+
   test("hung firmware raises one silence alert, and is never live again", async () => {
     const { simulation, sensor, phone, sensorId } = await pairReadableSensor();
     sensor.emitReading(CALM);
