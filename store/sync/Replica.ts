@@ -8,6 +8,7 @@ import {
   type ReplicatedCollection,
   type ServerRecord,
 } from "@/domain/sync/collections";
+import { getRecordEntryId } from "@/domain/sync/outboxEntry";
 import type { ReplicaScope } from "@/domain/sync/queries";
 import { getScopeKey, isInScope } from "@/domain/sync/replicaScopes";
 import { isNewerVersion } from "@/domain/sync/versions";
@@ -62,12 +63,16 @@ export async function loadReplica(context: UserContext, outbox: Outbox) {
   const { userDatabase, dispatch, getState } = context;
   await restoreRecords(context);
   /** Keeps a late acknowledgement from reviving a deleted record. */
-  const deletedPaths = new Set<string>();
+  const deletedEntryIds = new Set<string>();
   let hasUnsavedRows = false;
   let isClosed = false;
 
   const getRecords = <Name extends ReplicatedCollection>(collection: Name) =>
     getState().replica.records[collection];
+
+  const isDeleted = (collection: ReplicatedCollection, id: string) =>
+    isOwnedCollection(collection) &&
+    deletedEntryIds.has(getRecordEntryId(collection, id));
 
   async function writeChanges<Name extends ReplicatedCollection>(
     collection: Name,
@@ -104,14 +109,16 @@ export async function loadReplica(context: UserContext, outbox: Outbox) {
       const tombstones = records.flatMap((record: object) =>
         isTombstone(record) ? [record] : [],
       );
-      tombstones.forEach(({ id }) => deletedPaths.add(`${collection}/${id}`));
-      if (isOwnedCollection(collection))
+      if (isOwnedCollection(collection)) {
+        for (const { id } of tombstones)
+          deletedEntryIds.add(getRecordEntryId(collection, id));
         reportOverriddenEdits(context, collection, tombstones);
+      }
 
       await writeChanges(collection, {
         put: records.filter(
           (record): record is Records[Name] =>
-            !deletedPaths.has(`${collection}/${record.id}`) &&
+            !isDeleted(collection, record.id) &&
             isNewerVersion(record, existing[record.id]),
         ),
         removeIds: [...removedIds, ...tombstones.map(({ id }) => id)].filter(
