@@ -46,7 +46,7 @@ interface AlertSensor {
 
 export function getAlertId(
   sensorId: string,
-  { metric, startedAt }: AlertEvent,
+  { metric, startedAt }: Pick<AlertEvent, "metric" | "startedAt">,
 ): string {
   return `${sensorId}_${metric}_${startedAt}`;
 }

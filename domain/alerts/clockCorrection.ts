@@ -1,7 +1,7 @@
 import { mapValues } from "es-toolkit";
 import type { RecordEntry } from "../sync/outboxEntry";
 import { getAlertId, shiftAlertTimes } from "./alert";
-import { buildAlertRow, type LocalAlert } from "./alertRow";
+import type { LocalAlert } from "./alertRow";
 import { INITIAL_EVALUATOR_STATE, type EvaluatorState } from "./evaluator";
 import { coversEvent, type Receipt } from "./receipt";
 
@@ -52,11 +52,7 @@ export function shiftLocalAlert(
   );
   const shifted = shiftAlertTimes({ ...alert, events }, offsetMs);
   // The evaluator finds an alert by an id that holds `startedAt`.
-  const { lastRaise } = buildAlertRow(shifted);
-  return {
-    ...shifted,
-    id: getAlertId(alert.sensorId, { ...lastRaise, ...shifted }),
-  };
+  return { ...shifted, id: getAlertId(alert.sensorId, shifted) };
 }
 
 /** Completes the restamping of a receipt or a crew warning, whose times decide whether an alarm rings. */

@@ -5,6 +5,7 @@ import {
   type AlertRow,
   buildAlertRow,
   buildWarningRow,
+  PUSHED_EVENT_COUNT,
 } from "@/domain/alerts/alertRow";
 import { formatNotificationTitle } from "@/domain/alerts/alertText";
 import { getRowPhase } from "@/domain/alerts/attention";
@@ -14,7 +15,6 @@ import { SECOND_MS } from "@/domain/time";
 import type { ServerContext } from "../ServerContext";
 
 const PUSH_TIMEOUT_MS = 3 * SECOND_MS;
-const PUSHED_EVENT_COUNT = 4;
 
 const logPushFailure = (error: unknown) =>
   logger.warn("Push delivery failed", error);
