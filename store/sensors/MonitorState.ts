@@ -113,6 +113,9 @@ export async function loadMonitorState(context: OrgContext) {
   }
 
   serverClock.advanceToPastTime(selectLastServerEventTs(getState()));
+  // A receipt would otherwise cover the alarms that are raised before the clock regains its time.
+  for (const { alarmTs } of selectOwnReceipts(getState()))
+    serverClock.advanceToPastTime(alarmTs);
   advanceClock(context);
   dispatch(localAlertsChanged({ put: storedAlerts.items }));
   rewindSensors();

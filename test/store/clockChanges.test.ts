@@ -179,6 +179,18 @@ describe("a receipt covers no later emergency", () => {
     },
   );
 
+  test("when the clock is set back a minute while the app is closed", async () => {
+    const { phone, streamValues } = await createLookout();
+    await phone.setLink("down");
+    await streamValues(EMERGENCY);
+    await phone.acknowledgeAll();
+    phone.clockSkewMs = -MINUTE_MS;
+    await phone.restart();
+    await streamValues(CALM, 10 * SECOND_MS);
+    await streamValues(EMERGENCY);
+    expect(phone.output.loop).toBe("emergency");
+  });
+
   test.each([MINUTE_MS, HOUR_MS])(
     "when the server corrects a skew of %i ms",
     async (clockSkewMs) => {
