@@ -1,9 +1,10 @@
 import { useEffect, useEffectEvent, useState } from "react";
+import { MissingScreen } from "@/components/layout/MissingScreen";
 import { Screen } from "@/components/layout/Screen";
 import { SignalBars } from "@/components/pairing/SignalBars";
+import { WifiConnected } from "@/components/pairing/WifiConnected";
 import { WifiProgress } from "@/components/pairing/WifiProgress";
 import { Card } from "@/components/ui/Card";
-import { EmptyState } from "@/components/ui/EmptyState";
 import { ErrorMessage } from "@/components/ui/ErrorMessage";
 import { FormField } from "@/components/ui/FormField";
 import { IconButton } from "@/components/ui/IconButton";
@@ -31,9 +32,7 @@ export function WifiSetupScreen({
 }: ScreenProps<"WifiSetup">) {
   const { sensorId } = route.params;
   const dispatch = useAppDispatch();
-  const sensorName = useAppSelector(
-    (state) => selectSensor(state, sensorId)?.name ?? "Sensor",
-  );
+  const sensor = useAppSelector((state) => selectSensor(state, sensorId));
   const [networks, setNetworks] = useState<WifiNetwork[]>([]);
   const [reachedStep, setReachedStep] = useState<WifiSetupStep>("choosing");
   const scan = useAction(() =>
@@ -55,9 +54,21 @@ export function WifiSetupScreen({
     else setFocus("password");
   }
 
+  if (!sensor) return <MissingScreen noun="sensor" />;
+  if (step === "connected") {
+    return (
+      <Screen caption={sensor.name} title="Wi-Fi set-up">
+        <WifiConnected
+          sensor={sensor}
+          onStayConnected={() => navigation.goBack()}
+        />
+      </Screen>
+    );
+  }
+
   return (
     <Screen
-      caption={sensorName}
+      caption={sensor.name}
       title="Wi-Fi set-up"
       actions={
         step === "choosing" && (
@@ -72,13 +83,7 @@ export function WifiSetupScreen({
     >
       <ScrollBody>
         <WifiProgress step={step} />
-        {step === "connected" && (
-          <EmptyState
-            icon="cloud-check-outline"
-            title="Cloud connected"
-            message={`${sensorName} now reports by itself. Disconnect this phone from it before you leave.`}
-          />
-        )}
+
         {step === "choosing" && (
           <>
             {scan.isBusy && networks.length === 0 && (
@@ -116,16 +121,12 @@ export function WifiSetupScreen({
           </>
         )}
       </ScrollBody>
-      {step === "connected" ? (
-        <SubmitBar label="Done" onPress={() => navigation.goBack()} />
-      ) : (
-        <SubmitBar
-          label={error ? "Try again" : "Connect"}
-          error={error}
-          isBusy={isBusy}
-          onPress={submit}
-        />
-      )}
+      <SubmitBar
+        label={error ? "Try again" : "Connect"}
+        error={error}
+        isBusy={isBusy}
+        onPress={submit}
+      />
     </Screen>
   );
 }

@@ -23,7 +23,8 @@ import type { RadioConnection } from "@/services/radio/Radio";
 
 const STEP_TIMEOUT_MS = MINUTE_MS;
 
-const JOIN_FAILED = "Sensor could not join the network";
+const JOIN_FAILED =
+  "Sensor could not join the network. Check the password, and that the network is in range.";
 const BUTTON_NOT_PRESSED = "Press the button on the sensor, then try again.";
 const LINK_LOST =
   "The Bluetooth connection was lost. Move closer to the sensor and try again.";

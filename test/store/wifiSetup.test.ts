@@ -64,7 +64,10 @@ test("a wrong password fails, and a retry on the same connection succeeds", asyn
   expect([
     await runSetup({ ...CAMP, password: "wrong" }),
     await runSetup(CAMP),
-  ]).toEqual(["Sensor could not join the network", undefined]);
+  ]).toEqual([
+    "Sensor could not join the network. Check the password, and that the network is in range.",
+    undefined,
+  ]);
 });
 
 test.each([
