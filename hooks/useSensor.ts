@@ -1,5 +1,9 @@
 import type { AlertMetric } from "@/domain/alerts/alertEvent";
 import { getSubjectKey } from "@/domain/alerts/receipt";
+import {
+  ThresholdMetric,
+  METRIC_DEFINITIONS,
+} from "@/domain/alerts/thresholds";
 import type { Sensor } from "@/domain/sensors/sensor";
 import type { SensorChanges } from "@/domain/sensors/sensorCommand";
 import {
@@ -21,6 +25,7 @@ import {
 } from "@/store/radio/radioSlice";
 import {
   selectCanManageSensor,
+  selectPairedSensor,
   selectSensorSnapshot,
   selectThresholds,
   selectWindShiftDeg,
@@ -48,6 +53,22 @@ export function useThresholds(sensorId: string) {
 
 export function useWindShiftDeg(sensorId: string) {
   return useAppSelector((state) => selectWindShiftDeg(state, sensorId));
+}
+
+/** Undefined unless the sensor is reporting `metric` now. */
+export function useCurrentValue(sensorId: string, metric: ThresholdMetric) {
+  const snapshot = useSensorSnapshot(sensorId);
+  const shiftDeg = useWindShiftDeg(sensorId);
+  const { field } = METRIC_DEFINITIONS[metric];
+  if (!snapshot?.isCurrent) return undefined;
+  return field ? snapshot.values[field] : shiftDeg;
+}
+
+/** Returns the name of the sensor that this phone has paired a Bluetooth device as. */
+export function usePairedName(peripheralId: string) {
+  return useAppSelector(
+    (state) => selectPairedSensor(state, peripheralId)?.name,
+  );
 }
 
 /** Undefined for the user's own organisation. */
@@ -79,8 +100,12 @@ export function useSensorConnection(sensor: Sensor) {
     usePartnerName(sensor.orgId) === undefined ? sensor.relayedBy : undefined;
   const dispatch = useAppDispatch();
   const pairing = useAppSelector((state) => selectPairings(state)[id]);
+  const isRelayedByUser = useAppSelector(
+    (state) => relayedBy === selectUserId(state),
+  );
   return {
     pairing,
+    isRelayedByUser,
     link: useAppSelector((state) => selectSensorLink(state, id)),
     radioState: useAppSelector(selectRadioState),
     hasDeviceRights: useAppSelector(selectHasDeviceRights),
@@ -88,7 +113,7 @@ export function useSensorConnection(sensor: Sensor) {
     relayPhoneName: useAppSelector(
       (state) =>
         relayedBy &&
-        (relayedBy === selectUserId(state)
+        (isRelayedByUser
           ? "your phone"
           : `${selectMemberNameLookup(state)(relayedBy)}'s phone`),
     ),

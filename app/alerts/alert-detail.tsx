@@ -1,39 +1,30 @@
-import { useMemo } from "react";
+import { AlertChartCard } from "@/components/alerts/AlertChartCard";
 import { AlertSummary } from "@/components/alerts/AlertSummary";
 import { AlertTimeline } from "@/components/alerts/AlertTimeline";
 import { MemberResponses } from "@/components/alerts/MemberResponses";
-import { HistoryChart } from "@/components/charts/HistoryChart";
 import { MissingScreen } from "@/components/layout/MissingScreen";
 import { Screen } from "@/components/layout/Screen";
-import { Card } from "@/components/ui/Card";
 import { useConfirm } from "@/components/ui/ConfirmSheet";
 import { ListRow } from "@/components/ui/ListRow";
 import { Notice } from "@/components/ui/Notice";
 import { ScrollBody } from "@/components/ui/ScrollBody";
 import { Section } from "@/components/ui/Section";
 import { SubmitBar } from "@/components/ui/SubmitBar";
-import { Text } from "@/components/ui/Text";
 import {
-  formatMetricValue,
   isThresholdMetric,
+  needsRadioCall,
   ONLY_ON_THIS_PHONE_TEXT,
 } from "@/domain/alerts/alertText";
 import type { CrewWarning } from "@/domain/alerts/crewWarning";
 import { formatPosition } from "@/domain/geo/coordinateText";
-import { formatCount, joinDetails } from "@/domain/text";
-import { DAY_MS, MINUTE_MS } from "@/domain/time";
 import { useAcknowledge, useUnacknowledgedRows } from "@/hooks/useAlerts";
 import { useAppDispatch, useAppSelector } from "@/hooks/useAppStore";
-import { useMinute } from "@/hooks/useClock";
 import { useShowOnMap } from "@/hooks/useMap";
-import { useUnits } from "@/hooks/useUnits";
 import { selectAlertRow } from "@/store/alerts/alertSelectors";
 import { callOffWarning } from "@/store/alerts/alertThunks";
 import { selectSensor } from "@/store/sensors/sensorSelectors";
 import { selectUserId } from "@/store/session/sessionSlice";
 import type { ScreenProps } from "../navigation/routes";
-
-const CHART_MARGIN_MS = 30 * MINUTE_MS;
 
 export function AlertDetailScreen({
   navigation,
@@ -51,14 +42,6 @@ export function AlertDetailScreen({
   const acknowledge = useAcknowledge();
   const showOnMap = useShowOnMap();
   const confirm = useConfirm();
-  const units = useUnits();
-
-  const to = Math.min(
-    useMinute() + MINUTE_MS,
-    (row?.clearedAt ?? Infinity) + CHART_MARGIN_MS,
-  );
-  const from = Math.max(to - DAY_MS, (row?.startedAt ?? 0) - CHART_MARGIN_MS);
-  const range = useMemo(() => ({ from, to }), [from, to]);
   if (!row) return <MissingScreen noun="alert" />;
 
   const { metric, warning } = row;
@@ -77,7 +60,7 @@ export function AlertDetailScreen({
       title={row.sourceName}
     >
       <ScrollBody>
-        {row.isOnlyOnThisPhone && (
+        {needsRadioCall(row) && row !== bannerRow && (
           <Notice
             tone="warning"
             icon="radio-handheld"
@@ -107,20 +90,12 @@ export function AlertDetailScreen({
           )}
         </Section>
         {sensor && isThresholdMetric(metric) && (
-          <Card>
-            <Text variant="strong">
-              {joinDetails(
-                `${metric === "rh" ? "Lowest" : "Peak"} ${formatMetricValue(metric, row.peak, units)}`,
-                row.count > 1 && `fired ${formatCount(row.count, "time")}`,
-              )}
-            </Text>
-            <HistoryChart
-              key={row.id}
-              sensor={sensor}
-              metric={metric}
-              range={range}
-            />
-          </Card>
+          <AlertChartCard
+            key={row.id}
+            row={row}
+            sensor={sensor}
+            metric={metric}
+          />
         )}
         <AlertTimeline row={row} />
         <MemberResponses row={row} />

@@ -19,6 +19,7 @@ import { Text } from "@/components/ui/Text";
 import { formatPosition } from "@/domain/geo/coordinateText";
 import { useShowOnMap } from "@/hooks/useMap";
 import {
+  useAlertLevel,
   usePartnerName,
   useSensorManagement,
   useSensorSnapshot,
@@ -36,12 +37,18 @@ export function SensorDetailScreen({
   const { openSheet } = useSheet();
   const snapshot = useSensorSnapshot(sensorId);
   const shiftDeg = useWindShiftDeg(sensorId);
+  const shiftLevel = useAlertLevel(sensorId, "windShift");
   const partnerName = usePartnerName(snapshot?.sensor.orgId);
   const { canManage } = useSensorManagement(sensorId);
   if (!snapshot) return <MissingScreen noun="sensor" />;
 
   const { sensor, isCurrent, values, indices } = snapshot;
   const isOwn = partnerName === undefined;
+  // The server can raise a shift from history that this phone lacks, which "warming up" would contradict.
+  const showsShift =
+    isCurrent &&
+    values.windDirDeg !== undefined &&
+    (shiftDeg !== undefined || !shiftLevel);
 
   return (
     <Screen
@@ -62,7 +69,7 @@ export function SensorDetailScreen({
       <ScrollBody>
         <SensorNotices snapshot={snapshot} />
         <WindCard values={values} sensorId={sensorId} isMuted={!isCurrent}>
-          {isCurrent && values.windDirDeg !== undefined && (
+          {showsShift && (
             <Text variant="small" color="muted">
               {shiftDeg === undefined
                 ? "Shift detection is warming up"

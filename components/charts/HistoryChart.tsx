@@ -9,6 +9,7 @@ import type { TimeRange } from "@/domain/time";
 import { UNITS } from "@/domain/units/units";
 import { usePartnerName, useThresholds } from "@/hooks/useSensor";
 import { useSensorHistory } from "@/hooks/useSensorHistory";
+import { useSyncStatus } from "@/hooks/useSyncStatus";
 import { useUnits } from "@/hooks/useUnits";
 import { Button } from "../ui/Button";
 import { Notice } from "../ui/Notice";
@@ -46,6 +47,7 @@ export function HistoryChart({
   );
   const unit = UNITS[useUnits()][quantity];
   const thresholds = useThresholds(sensor.id);
+  const { isDisconnected } = useSyncStatus();
   const isOwn = usePartnerName(sensor.orgId) === undefined;
   const threshold =
     isOwn && metric !== "dewPoint" && metric !== "windShift"
@@ -78,9 +80,11 @@ export function HistoryChart({
           <Notice
             tone="neutral"
             icon="cloud-off-outline"
-            message="The server's history needs a signal. Only what this phone holds is shown."
-          />
-          <Button label="Try again" variant="secondary" onPress={retry} />
+            message="Earlier readings need a signal."
+          />{" "}
+          {!isDisconnected && (
+            <Button label="Try again" variant="secondary" onPress={retry} />
+          )}
         </>
       )}
     </>

@@ -19,14 +19,20 @@ export function SensorNotices({
 }) {
   const now = useMinute();
   const redFlag = useRedFlagAt(sensor);
-  const { pairing, relayPhoneName } = useSensorConnection(sensor);
+  const { pairing, isRelayedByUser, relayPhoneName } =
+    useSensorConnection(sensor);
 
   const stoppedMetrics = Object.values(METRIC_DEFINITIONS).filter(
     ({ field = "windDirDeg" }) => stoppedFields.includes(field),
   );
 
+  // The status stays "cloud" for minutes after this phone's last relayed reading.
+  const hasLostLink =
+    status !== "live" && pairing?.isEnabled && isRelayedByUser;
+
   function describeCause(): string {
     if (status === "packedUp") return "Packed up.";
+    if (hasLostLink) return "This phone has lost the sensor.";
     return relayPhoneName && !pairing
       ? `Out of contact with ${relayPhoneName}.`
       : "Not reporting.";
@@ -34,7 +40,7 @@ export function SensorNotices({
 
   return (
     <>
-      {!isCurrent && lastSeenAt !== undefined && (
+      {(!isCurrent || hasLostLink) && lastSeenAt !== undefined && (
         <Notice
           tone={status === "packedUp" ? "neutral" : "warning"}
           icon="clock-alert-outline"

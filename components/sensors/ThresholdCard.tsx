@@ -8,7 +8,7 @@ import {
 } from "@/domain/alerts/thresholds";
 import { formatSetting } from "@/domain/units/quantityInput";
 import { formatQuantity, UNITS } from "@/domain/units/units";
-import { useSensorSnapshot, useWindShiftDeg } from "@/hooks/useSensor";
+import { useCurrentValue, useSensorSnapshot } from "@/hooks/useSensor";
 import { useUnits } from "@/hooks/useUnits";
 import { Card } from "../ui/Card";
 import { getKeyboardType } from "../ui/keyboardTypes";
@@ -20,17 +20,16 @@ function useCurrentValueText(
   metric: ThresholdMetric,
 ): string {
   const snapshot = useSensorSnapshot(sensorId);
-  const shiftDeg = useWindShiftDeg(sensorId);
+  const value = useCurrentValue(sensorId, metric);
   const units = UNITS[useUnits()];
-  const { field, quantity } = METRIC_DEFINITIONS[metric];
-  const value = field ? snapshot?.values[field] : shiftDeg;
+  const { quantity } = METRIC_DEFINITIONS[metric];
   const isWarmingUp =
     metric === "windShift" &&
     snapshot?.isCurrent &&
     snapshot.values.windDirDeg !== undefined;
   const missingText = isWarmingUp ? "Warming up" : "No reading now";
   const currentText =
-    snapshot?.isCurrent && value !== undefined
+    value !== undefined
       ? `Now ${formatQuantity(value, units[quantity])}`
       : missingText;
 

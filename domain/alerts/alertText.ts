@@ -25,7 +25,7 @@ const CLOSE_REASON_LABELS: Record<CloseReason, string> = {
   sensorRemoved: "Sensor removed",
   packedUp: "Sensor packed up",
   disconnected: "Sensor disconnected",
-  handedOver: "Handed to the server",
+  handedOver: "Reporting through the cloud",
   calledOff: "Called off",
   expired: "Expired",
 };
@@ -104,6 +104,13 @@ export function formatAlertEnding(
     : `${reason ? CLOSE_REASON_LABELS[reason] : "Cleared"} ${formatTimestamp(clearedAt, now)}`;
 }
 
+/** A sensor that was silent and is heard again is nothing to tell the crew. */
+export function needsRadioCall(row: PersonalAlertRow): boolean {
+  const isEndedSilence =
+    row.metric === "silence" && row.clearedAt !== undefined;
+  return row.isOnlyOnThisPhone && row.attention !== "missed" && !isEndedSilence;
+}
+
 /** The sentences under the title, in the banner and the notification. */
 export function formatAlertBody(
   row: PersonalAlertRow,
@@ -119,9 +126,7 @@ export function formatAlertBody(
       event.limit !== undefined &&
       `Limit ${formatSetting(event.limit, UNITS[units][METRIC_DEFINITIONS[metric].quantity])}.`,
     ending && `${ending}.`,
-    row.isOnlyOnThisPhone &&
-      row.attention !== "missed" &&
-      ONLY_ON_THIS_PHONE_TEXT,
+    needsRadioCall(row) && ONLY_ON_THIS_PHONE_TEXT,
   ]
     .filter(Boolean)
     .join(" ");

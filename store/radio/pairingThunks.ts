@@ -12,6 +12,7 @@ import type { RootState } from "../rootReducer";
 import type { AppThunk } from "../runtime/context";
 import {
   selectActivePairings,
+  selectPairedSensor,
   selectSensorsById,
 } from "../sensors/sensorSelectors";
 import { queueSensorCommand } from "../sensors/sensorThunks";
@@ -45,14 +46,14 @@ export const scanForSensors =
 /** The organisation's sensor that the device on the pairing screen already is, if any. */
 export function selectCandidateSensor(state: RootState): Sensor | undefined {
   const hardwareId = selectCandidateLink(state)?.hardwareId;
-  const pairing = Object.values(selectPairings(state)).find(
-    ({ device }) =>
-      device.peripheralId === selectCandidate(state)?.peripheralId,
+  const paired = selectPairedSensor(
+    state,
+    selectCandidate(state)?.peripheralId,
   );
   return Object.values(selectSensorsById(state)).find(
     (sensor) =>
       sensor.orgId === selectActiveOrgId(state) &&
-      (sensor.hardwareId === hardwareId || sensor.id === pairing?.sensorId),
+      (sensor.hardwareId === hardwareId || sensor === paired),
   );
 }
 

@@ -80,6 +80,16 @@ export const selectSensorsById = (state: RootState) =>
   selectSensorDocuments(state).sensors;
 export const selectSensor = (state: RootState, sensorId: string) =>
   selectSensorsById(state)[sensorId];
+export function selectPairedSensor(
+  state: RootState,
+  peripheralId: string | undefined,
+): Sensor | undefined {
+  const pairing = Object.values(selectPairings(state)).find(
+    ({ device }) => device.peripheralId === peripheralId,
+  );
+  return pairing && selectSensor(state, pairing.sensorId);
+}
+
 export const selectThresholds = (state: RootState, sensorId: string) =>
   selectSensorDocuments(state).thresholds[sensorId]?.metrics ??
   DEFAULT_THRESHOLDS;

@@ -75,6 +75,38 @@ test("acceptance 8: a wrong Wi-Fi password shows the error, and a retry connects
   });
 });
 
+test("finishing Wi-Fi set-up disconnects the phone, and leaves the sensor reporting", async ({
+  openPhone,
+}) => {
+  const phone = await openPhone((await createCrew()).admin);
+  await phone.pairSensor("Barn");
+  await phone.pressButton(/^Set up Wi-Fi/);
+  await phone.fillFields({
+    "Network name": NETWORK.ssid,
+    "Wi-Fi password": NETWORK.password,
+  });
+  await phone.pressButton("Connect");
+  await phone.pressButton("Disconnect and finish");
+  await phone.pressButton(/^Barn.*Cloud/);
+  await expect(phone.getText("Not connected to this phone.")).toBeVisible();
+});
+
+test("a sensor that leaves Bluetooth range says at once that its values are old", async ({
+  openPhone,
+}) => {
+  const phone = await openPhone((await createCrew()).admin);
+  const firstRelay = phone.page.waitForResponse(
+    (response) => response.request().postData()?.includes("relayReadings"),
+    { timeout: MINUTE_MS },
+  );
+  await phone.pairSensor("Ridge");
+  await phone.pressButton("Show on map");
+  await phone.pressButton(/^Ridge/);
+  await firstRelay;
+  await phone.updateSimulator({ isInRange: false });
+  await expect(phone.getText(/lost the sensor.*not from now/)).toBeVisible();
+});
+
 test("acceptance 12: with Bluetooth denied, pairing prompts for it and drawing still works", async ({
   openPhone,
 }) => {
