@@ -1,6 +1,12 @@
-import { useNavigation } from "@react-navigation/native";
+import { useNavigation, useRoute } from "@react-navigation/native";
+import { isEqual } from "es-toolkit";
 import { useEffect, useRef, type ReactNode } from "react";
-import { AccessibilityInfo, Platform, View } from "react-native";
+import {
+  AccessibilityInfo,
+  Platform,
+  useWindowDimensions,
+  View,
+} from "react-native";
 import { LEVEL_ICONS } from "@/constants/icons";
 import { ALERT_COLORS, PALETTES } from "@/constants/theme";
 import { formatAlertBody, formatAlertTitle } from "@/domain/alerts/alertText";
@@ -16,6 +22,8 @@ import { Touchable } from "../ui/Touchable";
 
 /** A gloved double tap must not also acknowledge the next alert, unread. */
 const MIN_ACKNOWLEDGE_INTERVAL_MS = 400;
+/** On a narrower screen the large title wraps, and the banner hides most of the map. */
+const MIN_LARGE_TITLE_WIDTH = 360;
 
 /** The most urgent unacknowledged alert. */
 export function AlertBanner({
@@ -28,6 +36,7 @@ export function AlertBanner({
   const { clock } = useServices();
   const units = useUnits();
   const now = useMinute();
+  const isNarrow = useWindowDimensions().width < MIN_LARGE_TITLE_WIDTH;
   const lastPressAtRef = useRef(-Infinity);
 
   const title = row && formatAlertTitle(row, row.headlineEvent, units);
@@ -75,7 +84,7 @@ export function AlertBanner({
               {caption}
             </Text>
             <Text
-              variant={row.warning ? "title" : "value"}
+              variant={row.warning || isNarrow ? "title" : "value"}
               style={{ color: foreground }}
             >
               {title}
@@ -108,9 +117,14 @@ export function AlertBanner({
 /** The banner with a button to the alert's details, or to the feed when more are waiting. */
 export function NavigatingAlertBanner() {
   const navigation = useNavigation();
+  const route = useRoute();
   const [row, ...otherRows] = useUnacknowledgedRows();
   if (!row) return null;
   const hasMore = otherRows.length > 0;
+  const isAtDestination = hasMore
+    ? route.name === "Alerts"
+    : row.alertIds.some((alertId) => isEqual(route.params, { alertId }));
+  if (isAtDestination) return <AlertBanner />;
   return (
     <AlertBanner
       secondaryAction={
