@@ -20,7 +20,7 @@ import {
   MAX_AREA_ZOOM,
   type AreaExtent,
 } from "@/domain/offlineAreas/offlineArea";
-import { formatCount, formatMegabytes, joinDetails } from "@/domain/text";
+import { formatMegabytes } from "@/domain/text";
 import { useAppDispatch, useAppSelector } from "@/hooks/useAppStore";
 import { useMapCamera } from "@/hooks/useMap";
 import { useSheet } from "@/hooks/useSheet";
@@ -115,12 +115,9 @@ export function NewOfflineAreaScreen({
               ? `Roughly ${formatMegabytes(estimate.byteCount)}`
               : "Measuring…"}
           </Text>
-          {bounds && estimate && (
+          {bounds && (
             <Text variant="detail" color="muted">
-              {joinDetails(
-                formatBoundsSize(bounds, units),
-                formatCount(estimate.packCount, "map pack"),
-              )}
+              {formatBoundsSize(bounds, units)}
             </Text>
           )}
         </View>

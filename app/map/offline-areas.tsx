@@ -3,16 +3,10 @@ import { OfflineAreaCard } from "@/components/offlineAreas/OfflineAreaCard";
 import { CardList } from "@/components/ui/CardList";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { FloatingButton } from "@/components/ui/FloatingButton";
-import { Notice } from "@/components/ui/Notice";
-import { countTilePacks } from "@/domain/offlineAreas/areaEstimate";
 import {
-  MAX_AREA_BYTES,
   MAX_AREA_COUNT,
-  MAX_AREA_ZOOM,
-  MAX_TILE_PACKS,
   type OfflineArea,
 } from "@/domain/offlineAreas/offlineArea";
-import { formatMegabytes } from "@/domain/text";
 import { useAppDispatch, useAppSelector } from "@/hooks/useAppStore";
 import { boundsRequested } from "@/store/map/mapViewSlice";
 import { selectOfflineAreas } from "@/store/offlineAreas/offlineAreasSlice";
@@ -23,7 +17,6 @@ export function OfflineAreasScreen({
 }: ScreenProps<"OfflineAreas">) {
   const dispatch = useAppDispatch();
   const areas = useAppSelector(selectOfflineAreas);
-  const limits = `Up to ${MAX_AREA_COUNT} areas, each at most ${formatMegabytes(MAX_AREA_BYTES)} and zoom ${MAX_AREA_ZOOM}. Together they share Mapbox's ${MAX_TILE_PACKS} map packs; ${countTilePacks(areas)} are in use.`;
 
   function showOnMap({ bounds }: OfflineArea) {
     dispatch(boundsRequested(bounds));
@@ -31,7 +24,10 @@ export function OfflineAreasScreen({
   }
 
   return (
-    <Screen caption="On this phone" title="Offline areas">
+    <Screen
+      caption={`${areas.length} of ${MAX_AREA_COUNT} on this phone`}
+      title="Offline areas"
+    >
       <CardList
         items={areas}
         getKey={({ id }) => id}
@@ -42,7 +38,7 @@ export function OfflineAreasScreen({
             onShow={() => showOnMap(area)}
           />
         )}
-        header={<Notice message={limits} />}
+
         emptyState={
           <EmptyState
             icon="download-box-outline"

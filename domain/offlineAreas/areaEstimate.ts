@@ -1,6 +1,6 @@
 import { clamp, sumBy } from "es-toolkit";
 import type { Bounds } from "../geo/bounds";
-import { formatCount, formatMegabytes, MEGABYTE } from "../text";
+import { formatMegabytes, MEGABYTE } from "../text";
 import {
   MAX_AREA_BYTES,
   MAX_AREA_COUNT,
@@ -50,12 +50,7 @@ function measurePacks({ bounds, minZoom, maxZoom }: AreaExtent) {
   };
 }
 
-export function countTilePacks(areas: readonly AreaExtent[]): number {
-  return sumBy(areas, (area) => measurePacks(area).packCount);
-}
-
 interface AreaEstimate {
-  packCount: number;
   byteCount: number;
   /** The limit that forbids the download, if any. */
   problem: string | undefined;
@@ -71,16 +66,21 @@ export function estimateArea(
       sumBy(finishedAreas, (area) => measurePacks(area).byteCount) || 1;
   const { packCount, byteCount: guessedBytes } = measurePacks(extent);
   const byteCount = guessedBytes * calibration;
-  const freePackCount = MAX_TILE_PACKS - countTilePacks(storedAreas);
+  const storedPackCount = sumBy(
+    storedAreas,
+    (area) => measurePacks(area).packCount,
+  );
 
   function findProblem(): string | undefined {
     if (storedAreas.length >= MAX_AREA_COUNT)
       return `This phone keeps at most ${MAX_AREA_COUNT} areas. Delete one first.`;
     if (byteCount > MAX_AREA_BYTES)
       return `An area can be at most ${formatMegabytes(MAX_AREA_BYTES)}. Zoom in, or choose less detail.`;
-    if (packCount > freePackCount)
-      return `This needs ${formatCount(packCount, "map pack")}, with ${freePackCount} left. Zoom in, or choose less detail.`;
+    if (packCount > MAX_TILE_PACKS)
+      return "This area is too large at this detail. Zoom in, or choose less detail.";
+    if (packCount + storedPackCount > MAX_TILE_PACKS)
+      return "This does not fit beside your other areas. Delete one, zoom in, or choose less detail.";
     return undefined;
   }
-  return { packCount, byteCount, problem: findProblem() };
+  return { byteCount, problem: findProblem() };
 }

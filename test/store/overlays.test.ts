@@ -30,6 +30,7 @@ const EXTENT = {
   minZoom: 6,
   maxZoom: 14,
 };
+const DETAILED_EXTENT = { ...EXTENT, maxZoom: 15 };
 
 let simulation;
 let phone;
@@ -277,7 +278,13 @@ describe("offline areas", () => {
       "30 km at zoom 15",
       { ...EXTENT, bounds: [-120.8, 39, -120.45, 39.27], maxZoom: 15 },
       [],
-      /map packs, with 750 left/,
+      /too large at this detail/,
+    ],
+    [
+      "a second 20 km area at zoom 15",
+      DETAILED_EXTENT,
+      [DETAILED_EXTENT],
+      /does not fit beside your other areas/,
     ],
   ])(
     "%s is refused before it starts",
