@@ -81,23 +81,6 @@ export function AlarmCheckScreen({ navigation }: ScreenProps<"AlarmCheck">) {
             onChange={(isOn) => runTask(() => dispatch(setWatchMode(isOn)))}
           />
         </Section>
-        <Section title="Play each alarm">
-          {ALERT_LEVELS.map((level) => (
-            <ListRow
-              key={level}
-              icon={LEVEL_ICONS[level]}
-              tone={level}
-              title={capitalize(level)}
-              subtitle={ALARM_DESCRIPTIONS[level]}
-              trailing={<Icon name="play-circle-outline" size={28} />}
-              onPress={() => playAlarm(level)}
-            />
-          ))}
-          <Text variant="detail" color="muted">
-            Too quiet? Turn up both the media volume and the alarm or ringer
-            volume.
-          </Text>
-        </Section>
         <Section title="This phone">
           <ListRow
             icon={isAlertSoundOn ? "volume-high" : "volume-off"}
@@ -123,7 +106,7 @@ export function AlarmCheckScreen({ navigation }: ScreenProps<"AlarmCheck">) {
             <ListRow
               icon="alarm"
               title="Alarms & reminders"
-              subtitle="Check that Flankvane is allowed; it cannot tell. If not, “Monitoring has stopped” and repeats of an alarm can come late."
+              subtitle="Check that it is allowed, or “Monitoring has stopped” and repeats of an alarm can come late."
               onPress={() => runTask(openExactAlarmSettings)}
             />
           )}
@@ -137,6 +120,23 @@ export function AlarmCheckScreen({ navigation }: ScreenProps<"AlarmCheck">) {
             }
           />
           <ConnectionRow />
+        </Section>
+        <Section title="Play each alarm">
+          {ALERT_LEVELS.map((level) => (
+            <ListRow
+              key={level}
+              icon={LEVEL_ICONS[level]}
+              tone={level}
+              title={capitalize(level)}
+              subtitle={ALARM_DESCRIPTIONS[level]}
+              trailing={<Icon name="play-circle-outline" size={28} />}
+              onPress={() => playAlarm(level)}
+            />
+          ))}
+          <Text variant="detail" color="muted">
+            Too quiet? Turn up both the media volume and the alarm or ringer
+            volume.
+          </Text>
         </Section>
         <Section title="What can reach you">
           <ListRow

@@ -91,7 +91,7 @@ export function SendWarningScreen({
             control={control}
             name="text"
             label="Message"
-            placeholder="Outflow expected 16:00"
+            placeholder="e.g. Outflow expected 16:00"
             multiline
           />
           <Controller

@@ -65,7 +65,7 @@ export function NewSensorForm({
             control={control}
             name="name"
             label="Sensor name"
-            placeholder="Ridge Lookout"
+            placeholder="e.g. Ridge Lookout"
             hint="What you would call it on the radio."
             autoCapitalize="words"
           />

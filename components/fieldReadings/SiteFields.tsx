@@ -37,7 +37,7 @@ export function SiteFields({
       <SwitchRow
         icon="book-open-outline"
         title="Pocket guide corrections"
-        subtitle="Remembered for your next reading."
+        subtitle="FDFM and PIG for this site's shade and slope."
         isOn={usesCorrections}
         onChange={(isOn) => onChange({ usesCorrections: isOn })}
       />
