@@ -20,6 +20,8 @@ import {
 import { updateSensor } from "@/functions/sensors/updateSensor";
 import type { ServerContext } from "@/functions/ServerContext";
 
+export const RECORDS_PER_COMMIT = 2500;
+
 /** Builds server-side state with the functions' own code, in this process. */
 export function createServerActions(context: ServerContext) {
   const { firestore, collections } = context;
@@ -145,7 +147,7 @@ export function createServerActions(context: ServerContext) {
       collection: OwnedCollection,
       records: ServerRecord<OwnedCollection>[],
     ) {
-      for (const part of chunk(records, 500)) {
+      for (const part of chunk(records, RECORDS_PER_COMMIT)) {
         const batch = firestore.batch();
         for (const { id, ...fields } of part)
           batch.set(firestore.collection(collection).doc(id), {
