@@ -8,6 +8,6 @@ module.exports = {
   web: {
     bundler: "metro",
     output: "single",
-    favicon: "../assets/images/icon.png",
+    favicon: require.resolve("../assets/images/icon.png"),
   },
 };
