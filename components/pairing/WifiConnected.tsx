@@ -35,7 +35,7 @@ export function WifiConnected({
           <ListRow
             icon="cloud-check-outline"
             title="Cloud connected"
-            subtitle={`${sensor.name} now reports by itself. A phone that stays connected sounds when it leaves range.`}
+            subtitle={`${sensor.name} now reports by itself. If this phone stays connected, it will alarm when you walk away.`}
           />
         </Card>
         {!push && (

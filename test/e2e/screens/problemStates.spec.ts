@@ -40,9 +40,13 @@ test("denied permissions", async ({ startTour }) => {
     location: "denied",
     areNotificationsAllowed: false,
   });
+  await phone.expectSynced();
+  // The app reads the notification permission when it starts or returns to the foreground.
+  await phone.page.reload();
   await visitScreen("Pair a sensor", "Bluetooth denied");
   await phone.pressButton("Back");
   await phone.openMenuItem("Alarm check");
+  await expect(phone.getButton(/^Notifications Not allowed/)).toBeVisible();
   await scanScreen("Notifications denied");
   await phone.pressButton("Back");
   await visitScreen("Add reading", "Location denied");

@@ -45,12 +45,17 @@ export const test = base.extend<{
         colorScheme,
         reducedMotion: "reduce",
       });
+      async function scanScreen(screenName: string) {
+        if ((await phone.page.locator("canvas:visible").count()) > 0)
+          await phone.map.waitUntilIdle();
+        await scanPage(phone.page, screenName);
+      }
       return {
         phone,
-        scanScreen: (screenName) => scanPage(phone.page, screenName),
+        scanScreen,
         async visitScreen(buttonName, screenName = String(buttonName)) {
           await phone.pressButton(buttonName);
-          await scanPage(phone.page, screenName);
+          await scanScreen(screenName);
         },
       };
     }),
