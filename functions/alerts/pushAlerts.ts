@@ -5,8 +5,8 @@ import {
   type AlertRow,
   buildAlertRow,
   buildWarningRow,
-  PUSHED_EVENT_COUNT,
 } from "@/domain/alerts/alertRow";
+import { PUSHED_EVENT_COUNT } from "@/domain/alerts/mergeEvents";
 import { formatNotificationTitle } from "@/domain/alerts/alertText";
 import { getRowPhase } from "@/domain/alerts/attention";
 import { crewWarningSchema, getExpiresAt } from "@/domain/alerts/crewWarning";

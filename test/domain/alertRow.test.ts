@@ -5,8 +5,8 @@ import { isRaisingEvent } from "@/domain/alerts/alertEvent";
 import {
   buildAlertRow,
   groupOverlappingAlerts,
-  PUSHED_EVENT_COUNT,
 } from "@/domain/alerts/alertRow";
+import { PUSHED_EVENT_COUNT } from "@/domain/alerts/mergeEvents";
 import { buildReceiptContent, personalizeRow } from "@/domain/alerts/attention";
 import {
   evaluateReadings,
