@@ -7,7 +7,7 @@ import {
   type TimelineEvent,
 } from "./alertEvent";
 import { getExpiresAt, type CrewWarning } from "./crewWarning";
-import { getLevelRank, type AlertLevel } from "./levels";
+import { getLevelRank } from "./levels";
 import {
   mergeEvents,
   SAME_ALARM_WINDOW_MS,

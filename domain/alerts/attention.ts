@@ -4,8 +4,8 @@ import type { ContentOf } from "../sync/ownedRecord";
 import { ALERT_RETENTION_MS } from "./alert";
 import { isRaisingEvent, type TimelineEvent } from "./alertEvent";
 import { type AlertRow } from "./alertRow";
-import { SAME_ALARM_WINDOW_MS } from "./mergeEvents";
 import { findHighestLevel, getLevelRank } from "./levels";
+import { SAME_ALARM_WINDOW_MS } from "./mergeEvents";
 import { ALERT_MEMORY_MS } from "./metricEvaluator";
 import { coversEvent, type Receipt } from "./receipt";
 

@@ -6,10 +6,10 @@ import {
   buildAlertRow,
   buildWarningRow,
 } from "@/domain/alerts/alertRow";
-import { PUSHED_EVENT_COUNT } from "@/domain/alerts/mergeEvents";
 import { formatNotificationTitle } from "@/domain/alerts/alertText";
 import { getRowPhase } from "@/domain/alerts/attention";
 import { crewWarningSchema, getExpiresAt } from "@/domain/alerts/crewWarning";
+import { PUSHED_EVENT_COUNT } from "@/domain/alerts/mergeEvents";
 import type { PushPayload } from "@/domain/api/pushMessage";
 import { SECOND_MS } from "@/domain/time";
 import type { ServerContext } from "../ServerContext";

@@ -6,12 +6,12 @@ import {
   buildAlertRow,
   groupOverlappingAlerts,
 } from "@/domain/alerts/alertRow";
-import { PUSHED_EVENT_COUNT } from "@/domain/alerts/mergeEvents";
 import { buildReceiptContent, personalizeRow } from "@/domain/alerts/attention";
 import {
   evaluateReadings,
   INITIAL_EVALUATOR_STATE,
 } from "@/domain/alerts/evaluator";
+import { PUSHED_EVENT_COUNT } from "@/domain/alerts/mergeEvents";
 import { DEFAULT_THRESHOLDS } from "@/domain/alerts/thresholds";
 import { SECOND_MS } from "@/domain/time";
 
