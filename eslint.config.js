@@ -127,4 +127,18 @@ module.exports = defineConfig([
     files: ["**/*.js"],
     languageOptions: { globals: { __dirname: "readonly" } },
   },
+  {
+    files: ["{app,components}/**/*.tsx"],
+    rules: {
+      "no-restricted-syntax": [
+        "error",
+        {
+          selector:
+            ":matches(JSXFragment, JSXElement[openingElement.name.name!=/Text$/]) > JSXExpressionContainer > Literal",
+          message:
+            "A string outside <Text> renders in a browser, and is an error on a phone.",
+        },
+      ],
+    },
+  },
 ]);

@@ -1,7 +1,7 @@
 import type { AlertMetric } from "@/domain/alerts/alertEvent";
 import { getSubjectKey } from "@/domain/alerts/receipt";
 import {
-  ThresholdMetric,
+  type ThresholdMetric,
   METRIC_DEFINITIONS,
 } from "@/domain/alerts/thresholds";
 import type { Sensor } from "@/domain/sensors/sensor";

@@ -81,7 +81,7 @@ export function HistoryChart({
             tone="neutral"
             icon="cloud-off-outline"
             message="Earlier readings need a signal."
-          />{" "}
+          />
           {!isDisconnected && (
             <Button label="Try again" variant="secondary" onPress={retry} />
           )}
