@@ -119,19 +119,6 @@ module.exports = defineConfig([
           selector: "JSXAttribute[name.name='followUserLocation']",
           message: "Location is read only on request.",
         },
-      ],
-    },
-  },
-  ...PRODUCT_DIRECTORIES.map(restrictImports),
-  {
-    files: ["**/*.js"],
-    languageOptions: { globals: { __dirname: "readonly" } },
-  },
-  {
-    files: ["{app,components}/**/*.tsx"],
-    rules: {
-      "no-restricted-syntax": [
-        "error",
         {
           selector:
             ":matches(JSXFragment, JSXElement[openingElement.name.name!=/Text$/]) > JSXExpressionContainer > Literal",
@@ -140,5 +127,10 @@ module.exports = defineConfig([
         },
       ],
     },
+  },
+  ...PRODUCT_DIRECTORIES.map(restrictImports),
+  {
+    files: ["**/*.js"],
+    languageOptions: { globals: { __dirname: "readonly" } },
   },
 ]);
